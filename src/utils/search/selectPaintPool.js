@@ -1,0 +1,28 @@
+export const SEARCHABLE_PAINT_TYPES = [
+  'acrylic',
+  'lacquer',
+  'enamel',
+  'metallic',
+  'primer',
+];
+
+/**
+ * Selects the paints that a recipe may use.
+ * @param {object[]} paints Catalog and user paints.
+ * @param {{paintTypes: string[], makers: string[], isOwnedOnly: boolean,
+ *   ownedPaintIds: Set<string>, targetPaintId?: string}} criteria
+ *   An empty makers array allows every maker.
+ */
+export function selectPaintPool(
+  paints,
+  { paintTypes, makers, isOwnedOnly, ownedPaintIds, targetPaintId },
+) {
+  return paints.filter(
+    paint =>
+      paint.mixable &&
+      (!isOwnedOnly || ownedPaintIds.has(paint.id)) &&
+      paintTypes.includes(paint.type) &&
+      (makers.length === 0 || makers.includes(paint.maker)) &&
+      paint.id !== targetPaintId,
+  );
+}
