@@ -1,0 +1,165 @@
+import { createSlice, current } from '@reduxjs/toolkit';
+import { DROP_COUNT_RANGE, THINNER_RATIOS } from '../utils/drops/dropLimits';
+import { distributePercents } from '../utils/ratios/distributePercents';
+import { isValidRatio } from '../utils/ratios/isValidRatio';
+import { MAX_PAINT_COUNT, MIN_PAINT_COUNT } from '../utils/ratios/ratioLimits';
+import {
+  appendComponent,
+  moveComponent,
+  removeComponent,
+} from '../utils/ratios/rebalance';
+
+const hasPaint = ({ components }, catalogId) =>
+  components.some(component => component.catalogId === catalogId);
+
+const omitId = (catalogIds, omittedId) =>
+  catalogIds.filter(catalogId => catalogId !== omittedId);
+
+function applyRatio(state, { components, lockedIds }) {
+  state.components = components;
+  state.lockedIds = lockedIds;
+  state.adjustment = null;
+}
+
+/** Rebalances from the start of the adjustment, so rounding errors do not accumulate. */
+function adjustPercent(state, catalogId, percent) {
+  const { components, lockedIds, adjustment } = current(state);
+  const startRatio =
+    adjustment?.catalogId === catalogId
+      ? adjustment.startRatio
+      : { components, lockedIds };
+  applyRatio(state, moveComponent(startRatio, catalogId, percent));
+  state.adjustment = { catalogId, startRatio };
+}
+
+export const mixSlice = createSlice({
+  name: 'mix',
+  initialState: {
+    components: [
+      { catalogId: 'mr-hobby/dark-yellow-sandy-yellow-mr-color', percent: 75 },
+      { catalogId: 'mr-hobby/green-mr-color', percent: 25 },
+    ],
+    lockedIds: [],
+    // The drag or run of taps in progress: {catalogId, startRatio}.
+    adjustment: null,
+    // The custom color that this mix was opened from.
+    customColorId: null,
+    dropCount: 20,
+    thinnerRatio: 0,
+  },
+  reducers: {
+    resetAdjustment(state) {
+      state.adjustment = null;
+    },
+    dragPercent(state, { payload: { catalogId, percent } }) {
+      if (hasPaint(state, catalogId)) {
+        adjustPercent(state, catalogId, percent);
+      }
+    },
+    stepPercent(state, { payload: { catalogId, delta } }) {
+      const component = state.components.find(
+        candidate => candidate.catalogId === catalogId,
+      );
+      if (component) {
+        adjustPercent(state, catalogId, component.percent + delta);
+      }
+    },
+    enterPercent(state, { payload: { catalogId, percent } }) {
+      if (hasPaint(state, catalogId)) {
+        applyRatio(state, moveComponent(state, catalogId, percent));
+        state.lockedIds = [...omitId(state.lockedIds, catalogId), catalogId];
+      }
+    },
+    toggleLock(state, { payload: catalogId }) {
+      state.lockedIds = state.lockedIds.includes(catalogId)
+        ? omitId(state.lockedIds, catalogId)
+        : [...state.lockedIds, catalogId];
+      state.adjustment = null;
+    },
+    addPaint(state, { payload: catalogId }) {
+      const hasFreeSlot = state.components.length < MAX_PAINT_COUNT;
+      if (hasFreeSlot && !hasPaint(state, catalogId)) {
+        applyRatio(state, appendComponent(state, catalogId));
+      }
+    },
+    removePaint(state, { payload: catalogId }) {
+      const hasSpareSlot = state.components.length > MIN_PAINT_COUNT;
+      if (hasSpareSlot && hasPaint(state, catalogId)) {
+        applyRatio(state, removeComponent(state, catalogId));
+      }
+    },
+    replacePaint(state, { payload: { previousId, catalogId } }) {
+      if (hasPaint(state, catalogId)) {
+        return;
+      }
+      const replaceId = id => (id === previousId ? catalogId : id);
+      applyRatio(state, {
+        components: state.components.map(component => ({
+          catalogId: replaceId(component.catalogId),
+          percent: component.percent,
+        })),
+        lockedIds: state.lockedIds.map(replaceId),
+      });
+    },
+    applyParts(state, { payload: { catalogIds, parts } }) {
+      const components = distributePercents(parts).map((percent, index) => ({
+        catalogId: catalogIds[index],
+        percent,
+      }));
+      applyRatio(state, { components, lockedIds: [] });
+    },
+    loadRecipe(state, { payload: { components, customColorId = null } }) {
+      applyRatio(state, {
+        components: components.map(({ catalogId, percent }) => ({
+          catalogId,
+          percent,
+        })),
+        lockedIds: [],
+      });
+      state.customColorId = customColorId;
+    },
+    restoreMix(state, { payload: previousMix }) {
+      applyRatio(state, previousMix);
+      state.customColorId = previousMix.customColorId;
+    },
+    setDropCount(state, { payload: dropCount }) {
+      state.dropCount = dropCount;
+    },
+    setThinnerRatio(state, { payload: thinnerRatio }) {
+      state.thinnerRatio = thinnerRatio;
+    },
+  },
+});
+
+export const {
+  resetAdjustment,
+  dragPercent,
+  stepPercent,
+  enterPercent,
+  toggleLock,
+  addPaint,
+  removePaint,
+  replacePaint,
+  applyParts,
+  loadRecipe,
+  restoreMix,
+  setDropCount,
+  setThinnerRatio,
+} = mixSlice.actions;
+
+export const selectMix = state => state.mix;
+export const selectMixComponents = state => state.mix.components;
+export const selectMixPaintIds = state =>
+  state.mix.components.map(({ catalogId }) => catalogId);
+
+export function isValidMixState(state) {
+  return (
+    isValidRatio(state) &&
+    (state.adjustment === null || isValidRatio(state.adjustment?.startRatio)) &&
+    (state.customColorId === null || typeof state.customColorId === 'string') &&
+    Number.isInteger(state.dropCount) &&
+    state.dropCount >= DROP_COUNT_RANGE.min &&
+    state.dropCount <= DROP_COUNT_RANGE.max &&
+    THINNER_RATIOS.includes(state.thinnerRatio)
+  );
+}

@@ -1,0 +1,4 @@
+export const DROP_COUNT_RANGE = { min: 2, max: 999 };
+
+/** Parts of thinner for one part of paint. */
+export const THINNER_RATIOS = [0, 0.5, 1, 1.5, 2];
