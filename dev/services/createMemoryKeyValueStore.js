@@ -1,0 +1,44 @@
+/**
+ * An in-memory stand-in with the methods of AsyncStorage 3.
+ * @param entries The initial text by key.
+ * @param failures A Set, read on every call, that may hold 'readError' and 'writeError'.
+ */
+export function createMemoryKeyValueStore({
+  entries = {},
+  failures = new Set(),
+} = {}) {
+  const valuesByKey = new Map(Object.entries(entries));
+  const getValue = key => valuesByKey.get(key) ?? null;
+
+  function withFailure(failureName, operation) {
+    return async (...parameters) => {
+      if (failures.has(failureName)) {
+        throw new Error(`Simulated storage failure: ${failureName}`);
+      }
+      return operation(...parameters);
+    };
+  }
+
+  return {
+    getItem: withFailure('readError', getValue),
+    getMany: withFailure('readError', keys =>
+      Object.fromEntries(keys.map(key => [key, getValue(key)])),
+    ),
+    getAllKeys: withFailure('readError', () => Array.from(valuesByKey.keys())),
+    setItem: withFailure('writeError', (key, value) => {
+      valuesByKey.set(key, value);
+    }),
+    setMany: withFailure('writeError', newEntries => {
+      Object.entries(newEntries).forEach(([key, value]) =>
+        valuesByKey.set(key, value),
+      );
+    }),
+    removeItem: withFailure('writeError', key => {
+      valuesByKey.delete(key);
+    }),
+    removeMany: withFailure('writeError', keys => {
+      keys.forEach(key => valuesByKey.delete(key));
+    }),
+    clear: withFailure('writeError', () => valuesByKey.clear()),
+  };
+}

@@ -1,0 +1,48 @@
+import { createAction } from '@reduxjs/toolkit';
+import { createTimestamp } from '../utils/records/createTimestamp';
+import { createUuid } from '../utils/records/createUuid';
+import { removeRecords, updateRecord } from '../utils/records/editRecords';
+import { createPlainReducer } from './createPlainReducer';
+
+export const createCustomColor = createAction(
+  'customColors/create',
+  ({ name, note = '', hex, components, targetHex = null, deltaE = null }) => {
+    const createdAt = createTimestamp();
+    return {
+      payload: {
+        id: createUuid(),
+        name,
+        note,
+        hex,
+        components: components.map(({ catalogId, percent }) => ({
+          catalogId,
+          percent,
+        })),
+        targetHex,
+        deltaE,
+        createdAt,
+        updatedAt: createdAt,
+      },
+    };
+  },
+);
+export const updateCustomColor = createAction(
+  'customColors/update',
+  ({ id, changes }) => ({
+    payload: { id, changes: { ...changes, updatedAt: createTimestamp() } },
+  }),
+);
+export const deleteCustomColor = createAction('customColors/delete');
+
+export const customColorsReducer = createPlainReducer([], {
+  [createCustomColor.type]: (colors, newColor) =>
+    colors.some(color => color.id === newColor.id)
+      ? colors
+      : [...colors, newColor],
+  [updateCustomColor.type]: (colors, { id, changes }) =>
+    updateRecord(colors, 'id', id, () => changes),
+  [deleteCustomColor.type]: (colors, id) =>
+    removeRecords(colors, color => color.id === id),
+});
+
+export const selectCustomColors = state => state.customColors;

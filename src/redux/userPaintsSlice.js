@@ -1,0 +1,19 @@
+import { createAction } from '@reduxjs/toolkit';
+import { createTimestamp } from '../utils/records/createTimestamp';
+import { updateRecord } from '../utils/records/editRecords';
+import { createPlainReducer } from './createPlainReducer';
+
+export const updateUserPaint = createAction(
+  'userPaints/update',
+  ({ id, changes }) => ({
+    payload: { id, changes: { ...changes, updatedAt: createTimestamp() } },
+  }),
+);
+
+export const userPaintsReducer = createPlainReducer([], {
+  [updateUserPaint.type]: (userPaints, { id, changes }) =>
+    updateRecord(userPaints, 'id', id, () => changes),
+});
+
+/** Includes deleted paints, which recipes and shopping items may still refer to. */
+export const selectUserPaints = state => state.userPaints;

@@ -1,0 +1,7 @@
+export const INVENTORY_SORT_KEYS = [
+  'maker',
+  'code',
+  'colorFamily',
+  'category',
+  'quantity',
+];

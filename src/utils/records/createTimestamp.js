@@ -1,0 +1,3 @@
+export function createTimestamp() {
+  return new Date().toISOString();
+}

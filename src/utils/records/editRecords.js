@@ -1,0 +1,42 @@
+// Immutable edits. Untouched records keep their identity, which diffRecords and memoized rows rely on.
+
+/** Merges getChanges(record) into the record whose keyField equals key. A no-op returns records itself. */
+export function updateRecord(records, keyField, key, getChanges) {
+  const index = records.findIndex(record => record[keyField] === key);
+  if (index === -1) {
+    return records;
+  }
+  const record = records[index];
+  const changes = getChanges(record);
+  if (Object.keys(changes).every(name => changes[name] === record[name])) {
+    return records;
+  }
+  const nextRecords = records.slice();
+  nextRecords[index] = { ...record, ...changes };
+  return nextRecords;
+}
+
+/** Removes the records that match isRemoved. A no-op returns records itself. */
+export function removeRecords(records, isRemoved) {
+  const nextRecords = records.filter(record => !isRemoved(record));
+  return nextRecords.length === records.length ? records : nextRecords;
+}
+
+/** Appends each of newRecords, or adds its quantity to the record with the same catalogId. */
+export function addQuantities(records, newRecords) {
+  if (newRecords.length === 0) {
+    return records;
+  }
+  const recordsByCatalogId = new Map();
+  records.forEach(record => recordsByCatalogId.set(record.catalogId, record));
+  for (const newRecord of newRecords) {
+    const record = recordsByCatalogId.get(newRecord.catalogId);
+    recordsByCatalogId.set(
+      newRecord.catalogId,
+      record
+        ? { ...record, quantity: record.quantity + newRecord.quantity }
+        : newRecord,
+    );
+  }
+  return Array.from(recordsByCatalogId.values());
+}
