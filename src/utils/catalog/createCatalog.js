@@ -1,0 +1,44 @@
+import { normalizeBarcode } from './barcode';
+import { buildColorIndex } from './closest/buildColorIndex';
+import { findClosestPaints } from './closest/findClosestPaints';
+import { createLazyIndex, visitInSlices } from './createLazyIndex';
+import { buildLookupIndex } from './lookup/buildLookupIndex';
+import { lookUpPaints } from './lookup/lookUpPaints';
+
+const KEY_SLICE_LENGTH = 1500;
+
+function* buildKeyIndex(paints, listKeys) {
+  const paintsByKey = new Map();
+  yield* visitInSlices(paints, KEY_SLICE_LENGTH, paint =>
+    listKeys(paint).forEach(key => paintsByKey.set(key, paint)),
+  );
+  return paintsByKey;
+}
+
+/**
+ * Creates the read-only catalog. Each query builds the index that it needs on first use.
+ * To do that ahead of time, call `buildIndexes` until it returns true: each call does
+ * less than a frame of work. `getPaint` and `findPaintByBarcode` return undefined for no match.
+ */
+export function createCatalog(paints) {
+  const indexes = {
+    id: createLazyIndex(buildKeyIndex(paints, paint => [paint.id])),
+    color: createLazyIndex(buildColorIndex(paints)),
+    lookup: createLazyIndex(buildLookupIndex(paints)),
+    barcode: createLazyIndex(buildKeyIndex(paints, paint => paint.barcodes)),
+  };
+
+  return {
+    paints,
+    indexes,
+    getPaint: id => indexes.id.getIndex().get(id),
+    findPaintByBarcode: barcode =>
+      indexes.barcode.getIndex().get(normalizeBarcode(barcode)),
+    searchPaints: (query, options) =>
+      lookUpPaints([indexes.lookup.getIndex()], query, options),
+    findClosestPaints: (hex, resultCount, options) =>
+      findClosestPaints([indexes.color.getIndex()], hex, resultCount, options),
+    buildIndexes: () =>
+      Object.values(indexes).every(index => index.buildSlice()),
+  };
+}

@@ -1,0 +1,40 @@
+const KATAKANA = /[\u30a1-\u30f6]/g;
+const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
+const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'’]/g;
+const DASH_AFTER_KANA = /([\u3041-\u309a])[-\u2010-\u2015\u2212](?![a-z\d])/g;
+const LONG_VOWEL_MARK_WITHOUT_KANA = /(^|[^\u3041-\u309a])ー+/g;
+const NON_ASCII = /[\u0080-\uffff]/;
+// Decomposed forms of ぐれい and ぐれー.
+const JAPANESE_GRAY = /く\u3099れい/g;
+const JAPANESE_GREY = 'く\u3099れー';
+
+function convertToHiragana(katakana) {
+  return String.fromCharCode(
+    katakana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET,
+  );
+}
+
+// Decomposition also lets a Hangul syllable match while it is still being composed.
+function foldNonAsciiText(text) {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(KATAKANA, convertToHiragana)
+    .replace(DASH_AFTER_KANA, '$1ー')
+    .replace(LONG_VOWEL_MARK_WITHOUT_KANA, '$1-')
+    .replace(JAPANESE_GRAY, JAPANESE_GREY)
+    .replace(/ß/g, 'ss');
+}
+
+/**
+ * Folds case, width, accents, kana type and the spellings of grey.
+ * ー stays a long vowel mark after kana, and becomes a hyphen elsewhere.
+ */
+export function normalizeText(text) {
+  const foldedText = NON_ASCII.test(text)
+    ? foldNonAsciiText(text)
+    : text.toLowerCase();
+  return foldedText
+    .replace(ACCENTS_AND_APOSTROPHES, '')
+    .replace(/gray/g, 'grey');
+}

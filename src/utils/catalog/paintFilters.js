@@ -1,0 +1,35 @@
+/** An empty list allows every value. `ranges` holds the keys that getRangeKey returns. */
+export const EMPTY_FILTERS = {
+  makers: [],
+  ranges: [],
+  types: [],
+  colorFamilies: [],
+  categories: [],
+  solvents: [],
+  isOwnedOnly: false,
+};
+
+/** Identifies a range. Its name alone does not, because makers share range names. */
+export function getRangeKey({ maker, range }) {
+  return `${maker}/${range}`;
+}
+
+/** @param {Set<string>} [ownedPaintIds] Required when filters.isOwnedOnly is true. */
+export function matchesFilters(paint, filters, ownedPaintIds) {
+  const { makers, ranges, types, colorFamilies, categories, solvents } =
+    filters;
+  return (
+    (!filters.isOwnedOnly || ownedPaintIds.has(paint.id)) &&
+    (makers.length === 0 || makers.includes(paint.maker)) &&
+    (types.length === 0 || types.includes(paint.type)) &&
+    (colorFamilies.length === 0 || colorFamilies.includes(paint.colorFamily)) &&
+    (categories.length === 0 || categories.includes(paint.category)) &&
+    (solvents.length === 0 || solvents.includes(paint.solvent)) &&
+    (ranges.length === 0 || ranges.includes(getRangeKey(paint)))
+  );
+}
+
+/** Counts the selected values across all filters. */
+export function countActiveFilters({ isOwnedOnly, ...valuesByFilter }) {
+  return Object.values(valuesByFilter).flat().length + (isOwnedOnly ? 1 : 0);
+}

@@ -1,0 +1,46 @@
+// These makers' codes already identify the range (XF-1, LP-1, TS-6).
+const MAKERS_WITH_DISTINCT_CODES = ['Tamiya', 'Gaianotes'];
+// This maker's bottles are known by their range: Mr. Color, Acrysion.
+const MAKER_KNOWN_BY_RANGE = 'GSI Creos';
+const SORT_KEY_DIGIT_COUNT = 12;
+
+const sortKeysByCode = new Map();
+
+export function getPaintName(paint, language) {
+  return paint.names[language] ?? paint.names.en;
+}
+
+/** Returns the shortest label that, with the code and solvent, identifies the product line. */
+export function getBrandLabel({ maker, range }) {
+  if (range === '' || MAKERS_WITH_DISTINCT_CODES.includes(maker)) {
+    return maker;
+  }
+  if (maker === MAKER_KNOWN_BY_RANGE || range.startsWith(maker)) {
+    return range;
+  }
+  return `${maker} ${range}`;
+}
+
+/** Returns a string whose code unit order is the numeric order of codes: XF-2 before XF-10. */
+export function getCodeSortKey(code) {
+  let sortKey = sortKeysByCode.get(code);
+  if (sortKey === undefined) {
+    sortKey = code
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(/\d+/g, digits => digits.padStart(SORT_KEY_DIGIT_COUNT, '0'))
+      .replace(/[\s.-]/g, '');
+    sortKeysByCode.set(code, sortKey);
+  }
+  return sortKey;
+}
+
+/** Compares two code strings in numeric order. */
+export function comparePaintCodes(codeA, codeB) {
+  const keyA = getCodeSortKey(codeA);
+  const keyB = getCodeSortKey(codeB);
+  if (keyA === keyB) {
+    return 0;
+  }
+  return keyA < keyB ? -1 : 1;
+}
