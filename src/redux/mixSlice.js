@@ -71,6 +71,9 @@ export const mixSlice = createSlice({
       }
     },
     toggleLock(state, { payload: catalogId }) {
+      if (!hasPaint(state, catalogId)) {
+        return;
+      }
       state.lockedIds = state.lockedIds.includes(catalogId)
         ? omitId(state.lockedIds, catalogId)
         : [...state.lockedIds, catalogId];

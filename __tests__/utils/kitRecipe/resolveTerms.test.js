@@ -1,0 +1,89 @@
+import fc from 'fast-check';
+import paints from '../../../assets/catalog.json';
+import { createCatalog } from '../../../src/utils/catalog/createCatalog';
+import { parseKitRecipe } from '../../../src/utils/kitRecipe/parseKitRecipe';
+import { resolveTerms } from '../../../src/utils/kitRecipe/resolveTerms';
+
+const ENAMEL_WHITE_ID = 'tamiya/flat-white-enamels-flat';
+const catalog = createCatalog(paints);
+
+function resolveText(text, { ownedIds = [], chosenPaints } = {}) {
+  return resolveTerms(parseKitRecipe(text).terms, {
+    catalog,
+    ownedPaintIds: new Set(ownedIds),
+    chosenPaints,
+  });
+}
+
+const listCodes = terms => terms.map(({ paint }) => paint?.code).join(' ');
+const listSolvents = terms => terms.map(({ paint }) => paint.solvent);
+
+test.each([
+  ['XF-2:7 + XF-23:2 + XF-66:1', 'XF-2 XF-23 XF-66'],
+  ['C1 85% + C13 10% + C5 5%', 'C1 C13 C5'],
+  ['ホワイト(85%)＋ニュートラルグレー(10%)＋ブルー(5%)', 'C1 C13 C5'],
+  ['White (85%) + Neutral Grey (10%) + Blue (5%)', 'C1 C13 C5'],
+  ['白色85%+中性灰10%+蓝色5%', 'C1 C13 C5'],
+  ['ｘｆー２：１＋xf 1:1', 'XF-2 XF-1'],
+  ['XF-2 Flat White:1 + XF-1 Mattschwarz:1', 'XF-2 XF-1'],
+  ['①ホワイト60%＋⑬ニュートラルグレー40%', 'C1 C13'],
+  ['H1[1] 60% + H53[13] 40%', 'C1 C13'],
+  ['1 ホワイト 60% + 13 ニュートラルグレー 40%', 'C1 C13'],
+  ['Tamiya White:1 + Tamiya Blue:1', 'X-2 X-4'],
+  ['Humbrol 33:1 + Humbrol 34:1', '33 34'],
+  ['70.950:1 + Vallejo 951:1', '70.950 70.951'],
+  ['インディブルー(60%)＋コバルトブルー(40%)', 'C65 C80'],
+  ['モンザレッド(90%)＋シャインレッド(10%)', 'C68 C79'],
+])('resolves %j to %s', (text, expectedCodes) => {
+  expect(listCodes(resolveText(text))).toBe(expectedCodes);
+});
+
+test("follows an owned paint's solvent for the other terms", () => {
+  const terms = resolveText('XF-2:1 + XF-23:1', {
+    ownedIds: [ENAMEL_WHITE_ID],
+  });
+
+  expect(listSolvents(terms)).toEqual(['enamel', 'enamel']);
+});
+
+test('prefers one solvent to an owned paint', () => {
+  const terms = resolveText('XF-2:1 + H5:1', { ownedIds: [ENAMEL_WHITE_ID] });
+
+  expect(listSolvents(terms)).toEqual(['alcoholAcrylic', 'alcoholAcrylic']);
+});
+
+test("follows the solvent of the user's choice", () => {
+  const chosenPaints = new Map([['XF-2', catalog.getPaint(ENAMEL_WHITE_ID)]]);
+  const terms = resolveText('XF-2:1 + XF-23:1', { chosenPaints });
+
+  expect(listSolvents(terms)).toEqual(['enamel', 'enamel']);
+});
+
+test.each([
+  ['XF-999', 'unknownPaint'],
+  ['XF', 'unknownPaint'],
+  ['C24', 'unknownPaint'],
+  ['__proto__', 'unknownPaint'],
+  ['C46', 'notMixable'],
+  ['TS-15', 'notMixable'],
+  ['C1', 'duplicatePaint'],
+])('reports %s after C1 as %s', (paintText, errorCode) => {
+  const terms = resolveText(`C1:1 + ${paintText}:1`);
+
+  expect(terms.map(term => term.errorCode)).toEqual([null, errorCode]);
+});
+
+test('lists every mixable core paint among the candidates for its code', () => {
+  const codedPaints = paints.filter(
+    ({ isCore, mixable, code }) => isCore && mixable && code !== '',
+  );
+
+  fc.assert(
+    fc.property(fc.constantFrom(...codedPaints), paint => {
+      const [term] = resolveText(`${paint.code} 50% + C1 50%`);
+
+      expect(term.candidates).toContain(paint);
+    }),
+    { seed: 8, numRuns: 300 },
+  );
+});

@@ -1,0 +1,39 @@
+import { parseNumberInput } from '../input/parseNumberInput';
+import { DROP_COUNT_RANGE } from './dropLimits';
+
+// Removes binary floating-point error: 0.075 / 0.05 is 1.4999999999999998.
+const removeFloatError = value => Number(value.toFixed(9));
+
+export function convertDropsToMl(dropCount, dropMl) {
+  return removeFloatError(dropCount * dropMl);
+}
+
+/** Formats dropCount in ml with two decimals. */
+export function formatMl(dropCount, dropMl) {
+  const hundredths = Math.round(removeFloatError(dropCount * dropMl * 100));
+  return (hundredths / 100).toFixed(2);
+}
+
+/** Formats dropCount as the amount field shows it in unit, 'drops' or 'ml'. */
+export function formatAmount(dropCount, { unit, dropMl }) {
+  return unit === 'ml' ? formatMl(dropCount, dropMl) : String(dropCount);
+}
+
+/**
+ * Parses an amount typed in unit, 'drops' or 'ml'.
+ * @returns {{dropCount: number | null, isInvalid: boolean}} Empty text is not invalid.
+ */
+export function parseAmount(text, { unit, dropMl }) {
+  if (unit === 'drops') {
+    const { value, isInvalid } = parseNumberInput(text, DROP_COUNT_RANGE);
+    return { dropCount: value, isInvalid };
+  }
+  const { value, isInvalid } = parseNumberInput(text, {
+    min: convertDropsToMl(DROP_COUNT_RANGE.min, dropMl),
+    max: convertDropsToMl(DROP_COUNT_RANGE.max, dropMl),
+    isInteger: false,
+  });
+  const dropCount =
+    value === null ? null : Math.round(removeFloatError(value / dropMl));
+  return { dropCount, isInvalid };
+}
