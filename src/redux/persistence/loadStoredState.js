@@ -1,6 +1,7 @@
 import { isValidStoredValue } from '../../utils/records/validateRecords';
 import { INTERFACE_KEYS, INTERFACE_VALIDATORS } from '../interfaceReducer';
 import { INITIAL_RECORD_STATE, RECORD_KEYS } from '../recordsReducer';
+import { parseStoredJson } from './parseStoredJson';
 import { getStorageKey, STORAGE_VERSION, VERSION_KEY } from './storageKeys';
 
 const STORAGE_KEYS = [
@@ -8,23 +9,14 @@ const STORAGE_KEYS = [
   ...[...RECORD_KEYS, ...INTERFACE_KEYS].map(getStorageKey),
 ];
 
-/** @returns The parsed value, or null when text is null or not JSON. */
-function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
-
 const isPlainObject = value => value?.constructor === Object;
 
 function parseRecordValue(stateKey, text) {
   const initialValue = INITIAL_RECORD_STATE[stateKey];
-  if (text === null) {
+  if (typeof text !== 'string') {
     return initialValue;
   }
-  const value = parseJson(text);
+  const value = parseStoredJson(text);
   // A setting that was added after the value was written takes its default.
   return isPlainObject(value) && isPlainObject(initialValue)
     ? { ...initialValue, ...value }
@@ -43,7 +35,7 @@ function parseEntries(rawEntries) {
     return { status: 'unreadable', rawEntries, unreadableKeys };
   }
   for (const key of INTERFACE_KEYS) {
-    const value = parseJson(rawEntries[getStorageKey(key)]);
+    const value = parseStoredJson(rawEntries[getStorageKey(key)]);
     if (value !== null && INTERFACE_VALIDATORS[key](value)) {
       state[key] = value;
     }

@@ -1,5 +1,6 @@
 import { countCharacters } from '../input/countCharacters';
 import { validateName } from '../input/validateName';
+import { isValidRatio } from '../ratios/isValidRatio';
 import { MAX_NAME_LENGTH } from './limits';
 
 const HEX_PATTERN = /^#[0-9A-F]{6}$/;
@@ -26,20 +27,5 @@ export const requireNumber = (min, max) => value =>
 export const requireInteger = (min, max) => value =>
   Number.isInteger(value) && value >= min && value <= max;
 
-const isPercent = requireInteger(1, 99);
-
-/** Requires 2 to 4 distinct paints whose percents total 100. */
-export function isComponentList(components) {
-  return (
-    Array.isArray(components) &&
-    components.length >= 2 &&
-    components.length <= 4 &&
-    components.every(
-      component =>
-        isIdentifier(component?.catalogId) && isPercent(component.percent),
-    ) &&
-    new Set(components.map(({ catalogId }) => catalogId)).size ===
-      components.length &&
-    components.reduce((total, { percent }) => total + percent, 0) === 100
-  );
-}
+export const isComponentList = components =>
+  isValidRatio({ components, lockedIds: [] });

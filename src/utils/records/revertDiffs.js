@@ -1,3 +1,4 @@
+import { mergeNotes } from './mergeNotes';
 import { RECORD_SCHEMAS } from './schemas';
 
 const MIN_QUANTITIES = { ownedPaints: 0, shoppingItems: 1 };
@@ -36,8 +37,8 @@ function revertDeletion(collectionName, record, before) {
     ...record,
     quantity: record.quantity + before.quantity,
   };
-  if (before.note && before.note !== record.note) {
-    restoredRecord.note = `${before.note}\n${record.note}`.trim();
+  if (before.note) {
+    restoredRecord.note = mergeNotes(before.note, record.note);
   }
   return restoredRecord;
 }
@@ -50,6 +51,9 @@ function revertUpdate(collectionName, record, before, after) {
     fieldNames.forEach(name => {
       revertedRecord[name] = before[name];
     });
+    if (before.updatedAt && record.updatedAt === after.updatedAt) {
+      revertedRecord.updatedAt = before.updatedAt;
+    }
   }
   if (collectionName in MIN_QUANTITIES) {
     revertedRecord.quantity = Math.max(

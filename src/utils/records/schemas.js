@@ -103,3 +103,8 @@ export const PURCHASE_FIELDS = {
   purchaseId: allowNull(isString),
   isPending: isBoolean,
 };
+
+export const FIELDS_BY_OBJECT_NAME = {
+  settings: SETTINGS_FIELDS,
+  purchase: PURCHASE_FIELDS,
+};

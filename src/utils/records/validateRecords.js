@@ -1,9 +1,4 @@
-import { PURCHASE_FIELDS, RECORD_SCHEMAS, SETTINGS_FIELDS } from './schemas';
-
-const FIELDS_BY_OBJECT_NAME = {
-  settings: SETTINGS_FIELDS,
-  purchase: PURCHASE_FIELDS,
-};
+import { FIELDS_BY_OBJECT_NAME, RECORD_SCHEMAS } from './schemas';
 
 /** @returns {string | null} The name of the first field whose predicate rejects its value. */
 export function findInvalidField(record, fields) {
