@@ -32,6 +32,20 @@ function adjustPercent(state, catalogId, percent) {
   state.adjustment = { catalogId, startRatio };
 }
 
+function replaceSlotPaint(state, previousId, catalogId) {
+  if (hasPaint(state, catalogId)) {
+    return;
+  }
+  const replaceId = id => (id === previousId ? catalogId : id);
+  applyRatio(state, {
+    components: state.components.map(component => ({
+      catalogId: replaceId(component.catalogId),
+      percent: component.percent,
+    })),
+    lockedIds: state.lockedIds.map(replaceId),
+  });
+}
+
 export const mixSlice = createSlice({
   name: 'mix',
   initialState: {
@@ -92,17 +106,11 @@ export const mixSlice = createSlice({
       }
     },
     replacePaint(state, { payload: { previousId, catalogId } }) {
-      if (hasPaint(state, catalogId)) {
-        return;
-      }
-      const replaceId = id => (id === previousId ? catalogId : id);
-      applyRatio(state, {
-        components: state.components.map(component => ({
-          catalogId: replaceId(component.catalogId),
-          percent: component.percent,
-        })),
-        lockedIds: state.lockedIds.map(replaceId),
-      });
+      replaceSlotPaint(state, previousId, catalogId);
+    },
+    startFromPaint(state, { payload: catalogId }) {
+      replaceSlotPaint(state, state.components[0].catalogId, catalogId);
+      state.customColorId = null;
     },
     applyParts(state, { payload: { catalogIds, parts } }) {
       const components = distributePercents(parts).map((percent, index) => ({
@@ -125,6 +133,9 @@ export const mixSlice = createSlice({
       applyRatio(state, previousMix);
       state.customColorId = previousMix.customColorId;
     },
+    detachCustomColor(state) {
+      state.customColorId = null;
+    },
     setDropCount(state, { payload: dropCount }) {
       state.dropCount = dropCount;
     },
@@ -143,17 +154,16 @@ export const {
   addPaint,
   removePaint,
   replacePaint,
+  startFromPaint,
   applyParts,
   loadRecipe,
   restoreMix,
+  detachCustomColor,
   setDropCount,
   setThinnerRatio,
 } = mixSlice.actions;
 
 export const selectMix = state => state.mix;
-export const selectMixComponents = state => state.mix.components;
-export const selectMixPaintIds = state =>
-  state.mix.components.map(({ catalogId }) => catalogId);
 
 export function isValidMixState(state) {
   return (
