@@ -5,7 +5,7 @@
  * @returns {{r: number, g: number, b: number}} Channels from 0 to 255.
  */
 export function parseHex(hex) {
-  const packedRgb = parseInt(hex.slice(1), 16);
+  const packedRgb = parseInt(hex.slice(-6), 16);
   return { r: packedRgb >> 16, g: (packedRgb >> 8) & 255, b: packedRgb & 255 };
 }
 

@@ -31,12 +31,16 @@ export function convertLinearRgbToLab(red, green, blue) {
   return { l: 116 * y - 16, a: 500 * (x - y), b: 200 * (y - z) };
 }
 
-/** Converts #RRGGBB to CIELAB with a D65 white point. */
-export function convertHexToLab(hex) {
-  const { r, g, b } = parseHex(hex);
+/** Converts integer sRGB channels from 0 to 255 to CIELAB with a D65 white point. */
+export function convertSrgbToLab({ r, g, b }) {
   return convertLinearRgbToLab(
     LINEAR_VALUE_BY_BYTE[r],
     LINEAR_VALUE_BY_BYTE[g],
     LINEAR_VALUE_BY_BYTE[b],
   );
+}
+
+/** Converts #RRGGBB to CIELAB with a D65 white point. */
+export function convertHexToLab(hex) {
+  return convertSrgbToLab(parseHex(hex));
 }

@@ -1,0 +1,11 @@
+'worklet';
+
+export const SEARCH_TIMEOUT_MS = 8000;
+
+/** Whether the search has timed out or was cancelled. Once true, it stays true. */
+export function shouldStop(search) {
+  if (!search.isStopped) {
+    search.isStopped = Date.now() >= search.deadline || search.isCancelled();
+  }
+  return search.isStopped;
+}
