@@ -1,0 +1,5 @@
+'worklet';
+
+export function clampValue(value, minimum, maximum) {
+  return Math.min(Math.max(value, minimum), maximum);
+}
