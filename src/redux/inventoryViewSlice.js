@@ -5,7 +5,11 @@ export const INVENTORY_LAYOUTS = ['list', 'grid'];
 
 export const inventoryViewSlice = createSlice({
   name: 'inventoryView',
-  initialState: { layout: 'list', sortKey: 'maker' },
+  initialState: {
+    layout: 'list',
+    listSortKey: 'maker',
+    gridSortKey: 'colorFamily',
+  },
   reducers: {
     changeInventoryView(state, { payload: changes }) {
       Object.assign(state, changes);
@@ -20,6 +24,7 @@ export const selectInventoryView = state => state.inventoryView;
 export function isValidInventoryViewState(state) {
   return (
     INVENTORY_LAYOUTS.includes(state?.layout) &&
-    INVENTORY_SORT_KEYS.includes(state.sortKey)
+    INVENTORY_SORT_KEYS.includes(state.listSortKey) &&
+    INVENTORY_SORT_KEYS.includes(state.gridSortKey)
   );
 }

@@ -55,7 +55,7 @@ export const selectOwnedPaint = (state, catalogId) =>
   selectOwnedPaintsByCatalogId(state).get(catalogId);
 
 /** Memoizer options that keep a selected array's identity while its items are the same. */
-export const STABLE_ARRAY_OPTIONS = {
+const STABLE_ARRAY_OPTIONS = {
   memoize: lruMemoize,
   memoizeOptions: {
     resultEqualityCheck: (oldItems, newItems) =>
@@ -77,4 +77,17 @@ const selectInStockCatalogIds = createSelector(
 export const selectOwnedPaintIds = createSelector(
   [selectInStockCatalogIds],
   catalogIds => new Set(catalogIds),
+);
+
+/** Selects the ids of all records, at any quantity. The array keeps its identity until they change. */
+export const selectListedCatalogIds = createSelector(
+  [selectOwnedPaints],
+  ownedPaints => ownedPaints.map(record => record.catalogId),
+  STABLE_ARRAY_OPTIONS,
+);
+
+export const selectBottleCount = createSelector(
+  [selectOwnedPaints],
+  ownedPaints =>
+    ownedPaints.reduce((total, record) => total + record.quantity, 0),
 );

@@ -11,7 +11,7 @@ test('the mix, the search options and the sort order survive a restart', async (
   const app = await launchStore();
   app.dispatch(setDropCount(42));
   app.dispatch(changeSearchOptions({ isOwnedOnly: true }));
-  app.dispatch(changeInventoryView({ sortKey: 'code' }));
+  app.dispatch(changeInventoryView({ listSortKey: 'code' }));
 
   await jest.advanceTimersByTimeAsync(INTERFACE_SAVE_DELAY_MS);
   await app.restart();
@@ -19,7 +19,7 @@ test('the mix, the search options and the sort order survive a restart', async (
   expect(app.getState()).toMatchObject({
     mix: { dropCount: 42 },
     searchOptions: { isOwnedOnly: true },
-    inventoryView: { sortKey: 'code' },
+    inventoryView: { listSortKey: 'code' },
   });
 });
 
@@ -54,7 +54,7 @@ test('the next save includes the keys of a failed one', async () => {
   expect((await app.readStoredState()).mix.dropCount).toBe(42);
 });
 
-test.each([null, 7, [], { layout: 'grid', sortKey: 'price' }])(
+test.each([null, 7, [], { layout: 'grid', listSortKey: 'price' }])(
   'the invalid stored value %j falls back to the initial state',
   async value => {
     const app = await launchStore({

@@ -37,7 +37,7 @@ test('data written by storage version 1 loads', async () => {
     barcodeLinks: [{ barcode: '2000000000008' }],
     settings: { language: 'ja', theme: 'dark', dropMl: 0.04 },
     purchase: { premium: true },
-    inventoryView: { layout: 'grid', sortKey: 'code' },
+    inventoryView: { layout: 'grid', listSortKey: 'code' },
   });
 });
 
