@@ -1,82 +1,50 @@
-import { Converter } from 'opencc-js';
-import { getColorFamily } from '../../src/utils/color/colorFamily';
-import { classifyProduct } from './classifyProduct';
-import { formatCode } from './formatCode';
-import { formatEnglishName } from './formatEnglishName';
-import { getSourceHex, isColorless, selectProducts } from './selectProducts';
+import { createPaint } from './createPaint';
+import { indexSources } from './indexSources';
+import { selectEntries } from './selectEntries';
+import { getSourceHex, isColorless } from './sourceProduct';
 
-function indexByPaintId(rows) {
-  return new Map(
-    rows
-      .toReversed()
-      .flatMap(row => row.paint_ids.split(';').map(id => [id, row])),
+/** Collects the corrected values of the paint `id` by field name. */
+function getCorrections(id, { colorCorrections, attributeCorrections }) {
+  const isForPaint = row => row.id === id;
+  return Object.fromEntries([
+    ...colorCorrections.filter(isForPaint).map(row => ['hex', row.hex || null]),
+    ...attributeCorrections
+      .filter(isForPaint)
+      .map(row => [row.field, row.value]),
+  ]);
+}
+
+/** A product of unknown color is listed only so that its bottle can be scanned. */
+function isListed(product, paint) {
+  const isColorKnown = isColorless(product) || getSourceHex(product) !== null;
+  return (
+    isColorKnown ||
+    (paint.barcodes.length > 0 && paint.colorFamily !== undefined)
   );
 }
 
+/**
+ * Builds the records of assets/catalog.json.
+ * @param {object} sources From readSources.
+ * @param {object} tables From readTables.
+ */
 export function buildCatalog(sources, tables) {
-  const convertToTraditional = Converter({ from: 'cn', to: 'tw' });
-  const japaneseRows = indexByPaintId([
-    ...sources.gaianotesNames,
-    ...sources.colorackProducts,
-  ]);
-  const chineseRows = indexByPaintId(sources.chineseNames);
-  const barcodeRows = sources.barcodes.filter(
-    row =>
-      row.evidence === 'stated' &&
-      !(row.barcode.length === 13 && row.barcode.startsWith('2')),
-  );
-  const usedBarcodes = new Set();
-  return selectProducts(sources.products, tables.ranges)
-    .filter(({ product }) => isColorless(product) || getSourceHex(product))
-    .map(({ product, sourceIds, isCore }) => {
-      const japaneseRow = japaneseRows.get(product.id);
-      const chineseName = chineseRows.get(product.id)?.name_zh_hans;
-      const { type, category, finish, solvent } = classifyProduct(
-        product,
-        japaneseRow?.finish_ja,
-      );
-      const hex = isColorless(product) ? null : getSourceHex(product);
-      const barcodes = [
-        ...new Set(
-          barcodeRows
-            .filter(
-              row =>
-                sourceIds.includes(row.id) && !usedBarcodes.has(row.barcode),
-            )
-            .map(row => row.barcode),
-        ),
-      ];
-      barcodes.forEach(barcode => usedBarcodes.add(barcode));
-      let colorFamily =
-        hex === null || type === 'clear' ? 'clear' : getColorFamily(hex);
-      if (type === 'metallic') {
-        colorFamily = 'metal';
-      }
-      return {
-        id: product.id,
-        maker: product.rangeRow.maker,
-        range: product.rangeRow.range,
-        code: formatCode(product),
-        names: {
-          en: formatEnglishName(product.name_en),
-          ja: japaneseRow?.name_ja,
-          'zh-Hans': chineseName,
-          'zh-Hant': chineseName && convertToTraditional(chineseName),
-        },
-        hex,
-        type,
-        colorFamily,
-        category,
-        finish,
-        solvent,
-        barcodes,
-        mixable:
-          hex !== null &&
-          solvent !== null &&
-          type !== 'clear' &&
-          ['bottleColor', 'primer'].includes(category) &&
-          product.container !== 'spray',
-        isCore,
-      };
-    });
+  const indexes = indexSources(sources);
+  return selectEntries(sources.products, tables.ranges).flatMap(entry => {
+    const paint = createPaint(
+      entry,
+      indexes,
+      getCorrections(entry.product.id, tables),
+    );
+    return isListed(entry.product, paint) ? [paint] : [];
+  });
+}
+
+/** Builds the records of assets/standards.json. */
+export function buildStandards(sources) {
+  return sources.standards.map(({ standard, number, hex }) => ({
+    system: standard,
+    number,
+    hex,
+  }));
 }

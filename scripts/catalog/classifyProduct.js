@@ -1,4 +1,4 @@
-import { isColorless } from './selectProducts';
+import { isColorless } from './sourceProduct';
 
 const FINISHES_BY_SOURCE_LABEL = new Map([
   ['Gloss', 'gloss'],
@@ -6,38 +6,34 @@ const FINISHES_BY_SOURCE_LABEL = new Map([
   ['Matte', 'flat'],
   ['Metallic', 'metallic'],
   ['光沢', 'gloss'],
-  ['高光沢', 'gloss'],
-  ['7分光沢', 'semiGloss'],
   ['半光沢', 'semiGloss'],
   ['つや消し', 'flat'],
   ['メタリック', 'metallic'],
   ['パール', 'pearl'],
-  ['偏光パール', 'pearl'],
 ]);
+const AUXILIARY_CATEGORIES = ['thinner', 'additive', 'pigment'];
+const CATEGORIES_BY_ROLE = new Map([
+  ['primer', 'primer'],
+  ['varnish', 'topCoat'],
+  ['pigment', 'pigment'],
+  ['cleaner', 'thinner'],
+  ['texture', 'wash'],
+]);
+const WASH_SOURCE_TYPES = ['Wash', 'Shade', 'Ink', 'Contrast'];
+const EFFECT_NAME = /\b(washable|effect)\b/i;
 const THINNER_NAME =
-  /thinner|solvent|reducer|brush master|metallic master|moderate/i;
+  /thinner|solvent|reducer|white spirit|(brush|metallic) master|moderate plus|color mix/i;
 
-function getCategory(product) {
-  switch (product.role) {
-    case 'primer':
-      return 'primer';
-    case 'varnish':
-      return 'topCoat';
-    case 'pigment':
-      return 'pigment';
-    case 'cleaner':
-      return 'thinner';
-    case 'medium':
-      return THINNER_NAME.test(product.name_en) ? 'thinner' : 'additive';
-    default:
-      return ['Wash', 'Shade', 'Ink', 'Contrast'].includes(product.type)
-        ? 'wash'
-        : product.rangeRow.category;
+function getCategory({ role, type, name_en: name, rangeRow }) {
+  if (role === 'medium') {
+    return THINNER_NAME.test(name) ? 'thinner' : 'additive';
   }
+  const isWash = WASH_SOURCE_TYPES.includes(type) || EFFECT_NAME.test(name);
+  return CATEGORIES_BY_ROLE.get(role) ?? (isWash ? 'wash' : rangeRow.category);
 }
 
 function getFinish(product, category, japaneseFinish) {
-  if (['thinner', 'additive', 'pigment'].includes(category)) {
+  if (AUXILIARY_CATEGORIES.includes(category)) {
     return null;
   }
   if (/pearl|colour-shift/.test(product.effects)) {
@@ -54,8 +50,8 @@ function getFinish(product, category, japaneseFinish) {
     return 'clear';
   }
   return (
-    FINISHES_BY_SOURCE_LABEL.get(japaneseFinish) ??
     FINISHES_BY_SOURCE_LABEL.get(product.finish) ??
+    FINISHES_BY_SOURCE_LABEL.get(japaneseFinish) ??
     null
   );
 }
@@ -64,7 +60,7 @@ function getType(product, category, finish) {
   if (category === 'primer') {
     return 'primer';
   }
-  if (['thinner', 'additive', 'pigment'].includes(category)) {
+  if (AUXILIARY_CATEGORIES.includes(category)) {
     return 'auxiliary';
   }
   if (category === 'topCoat' || finish === 'clear') {
@@ -75,9 +71,15 @@ function getType(product, category, finish) {
     : product.rangeRow.type;
 }
 
-export function classifyProduct(product, japaneseFinish) {
-  const category = getCategory(product);
-  const finish = getFinish(product, category, japaneseFinish);
+/**
+ * Derives a source product's type, category, finish and solvent.
+ * @param {string} [japaneseFinish] Used where the product states no finish.
+ * @param {object} corrections Corrected values by field name.
+ */
+export function classifyProduct(product, japaneseFinish, corrections) {
+  const category = corrections.category ?? getCategory(product);
+  const finish =
+    corrections.finish ?? getFinish(product, category, japaneseFinish);
   return {
     type: getType(product, category, finish),
     category,

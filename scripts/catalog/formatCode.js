@@ -3,6 +3,7 @@ const CODE_RULES = [
   ['mr-hobby', /^Mr Color$/, /^(?=\d)/, 'C'],
   ['mr-hobby', /^Mr Metal Color$/, /^(?=\d)/, 'MC'],
   ['mr-hobby', /^Mr Color Spray$/, /^SP/, 'S'],
+  ['mr-hobby', /Gundam Color$/, /^UG(?=\d$)/, 'UG0'],
   ['humbrol', /Sprays/, /^S(?=\d)/, ''],
   // Revell's item numbers 36105 and 36302 are the colors 05 and 302.
   ['revell', /Color - /, /^3[246]1?(?=\d{2,3}$)/, ''],

@@ -1,27 +1,29 @@
-import fs from 'node:fs';
 import path from 'node:path';
-import { buildCatalog } from './buildCatalog';
-import { readSources } from './readSources';
+import { importCatalog } from './importCatalog';
 import { readTables } from './readTables';
 
-function writeRecords(name, records) {
-  const lines = records.map(record => JSON.stringify(record));
-  fs.writeFileSync(
-    path.join(__dirname, '../../assets', name),
-    `[\n${lines.join(',\n')}\n]\n`,
-  );
+function runImport([sourceDirectory]) {
+  if (!sourceDirectory) {
+    throw new Error('Usage: npm run import-catalog -- <source directory>');
+  }
+  const { paints, standards } = importCatalog({
+    sourceDirectory,
+    assetsDirectory: path.join(__dirname, '../../assets'),
+    tables: readTables(),
+  });
+  const countPaints = predicate => paints.filter(predicate).length;
+  console.table({
+    paints: paints.length,
+    core: countPaints(paint => paint.isCore),
+    mixable: countPaints(paint => paint.mixable),
+    'with a barcode': countPaints(paint => paint.barcodes.length > 0),
+    standards: standards.length,
+  });
 }
 
-const tables = readTables();
-const sources = readSources(process.argv[2], [
-  ...new Set(tables.ranges.map(row => row.sourceFile)),
-]);
-writeRecords('catalog.json', buildCatalog(sources, tables));
-writeRecords(
-  'standards.json',
-  sources.standards.map(({ standard, number, hex }) => ({
-    system: standard,
-    number,
-    hex,
-  })),
-);
+try {
+  runImport(process.argv.slice(2));
+} catch (error) {
+  console.error(error.message);
+  process.exitCode = 1;
+}

@@ -1,7 +1,7 @@
 import { convertHexToLab } from './lab';
 
 // All thresholds are in CIELCh (D65). Hue is in degrees.
-const BLACK_MAX_LIGHTNESS = 20;
+const BLACK_MAX_LIGHTNESS = 22;
 const WHITE_MIN_LIGHTNESS = 90;
 
 /** Converts a HEX color to CIELCh, with `hue` in [0, 360). */
@@ -11,11 +11,12 @@ export function convertHexToLch(hex) {
   return { lightness: l, chroma: Math.hypot(a, b), hue };
 }
 
+/** A cool or light color still reads as neutral at a higher chroma. */
 function getNeutralMaxChroma({ lightness, hue }) {
   if (lightness >= WHITE_MIN_LIGHTNESS) {
     return 12;
   }
-  const isCool = hue >= 170 && hue < 300;
+  const isCool = hue >= 140 && hue < 300;
   return isCool || lightness > 55 ? 11 : 7;
 }
 
@@ -34,7 +35,8 @@ function getChromaticFamily({ lightness, chroma, hue }) {
     return chroma < 32 && lightness < 60 ? 'brown' : 'red';
   }
   if (hue < 72) {
-    return chroma >= 50 && lightness >= 52 ? 'orange' : 'brown';
+    const isOrange = lightness >= (chroma >= 50 ? 52 : 72);
+    return isOrange ? 'orange' : 'brown';
   }
   if (hue < 103) {
     if (lightness >= 62) {
@@ -47,7 +49,7 @@ function getChromaticFamily({ lightness, chroma, hue }) {
     return 'green';
   }
   // CIELAB hue bends toward purple as a blue gains chroma: #0000FF is at 306.
-  return hue < (chroma > 90 ? 307 : 299) ? 'blue' : 'purple';
+  return hue < 296 + chroma / 10 ? 'blue' : 'purple';
 }
 
 /**
