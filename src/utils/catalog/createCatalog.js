@@ -2,6 +2,7 @@ import { normalizeBarcode } from './barcode';
 import { buildColorIndex } from './closest/buildColorIndex';
 import { findClosestPaints } from './closest/findClosestPaints';
 import { createLazyIndex, visitInSlices } from './createLazyIndex';
+import { buildListingOrder } from './lookup/buildListingOrder';
 import { buildLookupIndex } from './lookup/buildLookupIndex';
 import { lookUpPaints } from './lookup/lookUpPaints';
 
@@ -21,10 +22,12 @@ function* buildKeyIndex(paints, listKeys) {
  * less than a frame of work. `getPaint` and `findPaintByBarcode` return undefined for no match.
  */
 export function createCatalog(paints) {
+  const orderIndex = createLazyIndex(buildListingOrder(paints));
   const indexes = {
     id: createLazyIndex(buildKeyIndex(paints, paint => [paint.id])),
     color: createLazyIndex(buildColorIndex(paints)),
-    lookup: createLazyIndex(buildLookupIndex(paints)),
+    order: orderIndex,
+    lookup: createLazyIndex(buildLookupIndex(orderIndex)),
     barcode: createLazyIndex(buildKeyIndex(paints, paint => paint.barcodes)),
   };
 
@@ -34,10 +37,9 @@ export function createCatalog(paints) {
     getPaint: id => indexes.id.getIndex().get(id),
     findPaintByBarcode: barcode =>
       indexes.barcode.getIndex().get(normalizeBarcode(barcode)),
-    searchPaints: (query, options) =>
-      lookUpPaints([indexes.lookup.getIndex()], query, options),
+    searchPaints: (query, options) => lookUpPaints([indexes], query, options),
     findClosestPaints: (hex, resultCount, options) =>
-      findClosestPaints([indexes.color.getIndex()], hex, resultCount, options),
+      findClosestPaints([indexes], hex, resultCount, options),
     buildIndexes: () =>
       Object.values(indexes).every(index => index.buildSlice()),
   };

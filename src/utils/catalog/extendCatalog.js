@@ -19,8 +19,7 @@ export function extendCatalog(catalog, { userPaints, barcodeLinks }) {
   );
 
   const getPaint = id => userPaintsById.get(id) ?? catalog.getPaint(id);
-  const getIndexes = name =>
-    [userCatalog, catalog].map(({ indexes }) => indexes[name].getIndex());
+  const indexSets = [userCatalog.indexes, catalog.indexes];
 
   function findLinkedPaint(text) {
     const barcode = normalizeBarcode(text);
@@ -34,10 +33,9 @@ export function extendCatalog(catalog, { userPaints, barcodeLinks }) {
     getPaint,
     findPaintByBarcode: barcode =>
       catalog.findPaintByBarcode(barcode) ?? findLinkedPaint(barcode),
-    searchPaints: (query, options) =>
-      lookUpPaints(getIndexes('lookup'), query, options),
+    searchPaints: (query, options) => lookUpPaints(indexSets, query, options),
     findClosestPaints: (hex, resultCount, options) =>
-      findClosestPaints(getIndexes('color'), hex, resultCount, options),
+      findClosestPaints(indexSets, hex, resultCount, options),
     buildIndexes: () => catalog.buildIndexes() && userCatalog.buildIndexes(),
   };
 }

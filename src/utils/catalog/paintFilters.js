@@ -14,6 +14,11 @@ export function getRangeKey({ maker, range }) {
   return `${maker}/${range}`;
 }
 
+export function parseRangeKey(rangeKey) {
+  const [maker, ...rangeParts] = rangeKey.split('/');
+  return { maker, range: rangeParts.join('/') };
+}
+
 /** @param {Set<string>} [ownedPaintIds] Required when filters.isOwnedOnly is true. */
 export function matchesFilters(paint, filters, ownedPaintIds) {
   const { makers, ranges, types, colorFamilies, categories, solvents } =
@@ -32,4 +37,23 @@ export function matchesFilters(paint, filters, ownedPaintIds) {
 /** Counts the selected values across all filters. */
 export function countActiveFilters({ isOwnedOnly, ...valuesByFilter }) {
   return Object.values(valuesByFilter).flat().length + (isOwnedOnly ? 1 : 0);
+}
+
+/** Sets one list of filters. A range is dropped when the chosen makers exclude its own. */
+export function setFilterValues(filters, filterName, values) {
+  const nextFilters = { ...filters, [filterName]: values };
+  if (filterName === 'makers') {
+    nextFilters.ranges = filters.ranges.filter(rangeKey =>
+      values.includes(parseRangeKey(rangeKey).maker),
+    );
+  }
+  return nextFilters;
+}
+
+export function toggleFilterValue(filters, filterName, value) {
+  const values = filters[filterName];
+  const nextValues = values.includes(value)
+    ? values.filter(otherValue => otherValue !== value)
+    : [...values, value];
+  return setFilterValues(filters, filterName, nextValues);
 }

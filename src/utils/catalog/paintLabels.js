@@ -2,6 +2,19 @@
 const MAKERS_WITH_DISTINCT_CODES = ['Tamiya', 'Gaianotes'];
 // This maker's bottles are known by their range: Mr. Color, Acrysion.
 const MAKER_KNOWN_BY_RANGE = 'GSI Creos';
+// A row's solvent or name already says what these range names say.
+const GENERIC_RANGES = [
+  '',
+  'Acrylic',
+  'Enamel',
+  'Auxiliaries',
+  'Thinners and Cleaners',
+];
+const SHORT_MAKER_NAMES = new Map([
+  ['AK Interactive', 'AK'],
+  ['The Army Painter', 'Army Painter'],
+  ['Warhammer Colour', 'Warhammer'],
+]);
 const SORT_KEY_DIGIT_COUNT = 12;
 
 const sortKeysByCode = new Map();
@@ -12,13 +25,16 @@ export function getPaintName(paint, language) {
 
 /** Returns the shortest label that, with the code and solvent, identifies the product line. */
 export function getBrandLabel({ maker, range }) {
-  if (range === '' || MAKERS_WITH_DISTINCT_CODES.includes(maker)) {
+  if (
+    GENERIC_RANGES.includes(range) ||
+    MAKERS_WITH_DISTINCT_CODES.includes(maker)
+  ) {
     return maker;
   }
-  if (maker === MAKER_KNOWN_BY_RANGE || range.startsWith(maker)) {
+  if (maker === MAKER_KNOWN_BY_RANGE) {
     return range;
   }
-  return `${maker} ${range}`;
+  return `${SHORT_MAKER_NAMES.get(maker) ?? maker} ${range}`;
 }
 
 /** Returns a string whose code unit order is the numeric order of codes: XF-2 before XF-10. */

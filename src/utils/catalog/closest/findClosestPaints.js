@@ -10,7 +10,7 @@ import {
 const TOLERANCE = 1e-9;
 
 /** Orders matches by ΔE, then core products first, then by id. */
-export function compareMatches(matchA, matchB) {
+function compareMatches(matchA, matchB) {
   return (
     matchA.deltaE - matchB.deltaE ||
     matchB.paint.isCore - matchA.paint.isCore ||
@@ -22,12 +22,13 @@ export function compareMatches(matchA, matchB) {
  * Finds the paints with the lowest CIEDE2000 difference from hex, as a full scan would.
  * It visits lightness buckets outward from the target and skips each paint whose lower
  * bound exceeds the last match so far.
+ * @param {object[]} indexSets The `indexes` of each catalog to search.
  * @param {{appearance?: string, filter?: (paint: object) => boolean}} options
  *   appearance is a result of getPaintAppearance.
  * @returns {{paint: object, deltaE: number}[]} In ascending order; deltaE is not rounded.
  */
 export function findClosestPaints(
-  colorIndexes,
+  indexSets,
   hex,
   resultCount,
   { appearance = 'solid', filter = () => true } = {},
@@ -72,8 +73,8 @@ export function findClosestPaints(
   }
 
   const center = Math.round(target.l);
-  colorIndexes.forEach(colorIndex => {
-    const buckets = colorIndex.get(appearance) ?? [];
+  indexSets.forEach(indexes => {
+    const buckets = indexes.color.getIndex().get(appearance) ?? [];
     for (let offset = 0; offset < buckets.length; offset += 1) {
       if (center + offset < buckets.length) {
         scanBucket(buckets[center + offset], center + offset);

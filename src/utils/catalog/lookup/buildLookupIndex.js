@@ -1,7 +1,5 @@
 import { visitInSlices } from '../createLazyIndex';
-import { listRanges } from '../listRanges';
 import { MAKER_ALIASES } from '../makers';
-import { comparePaintCodes, getCodeSortKey } from '../paintLabels';
 import { createTextIndex } from './createTextIndex';
 import {
   CATEGORY_KEYWORDS,
@@ -12,15 +10,7 @@ import {
 } from './keywords';
 import { listCodeTerms, listNameTerms } from './listTerms';
 
-const SORT_KEY_SLICE_LENGTH = 400;
-const TEXT_SLICE_LENGTH = 20;
-// Revell's instructions call article 36178 "78", and article 36302 "302".
-const REVELL_ARTICLE_NUMBER = /^3\d(?:1(\d\d)|(\d{3}))$/;
-
-function listCodes({ maker, code }) {
-  const match = maker === 'Revell' && REVELL_ARTICLE_NUMBER.exec(code);
-  return match ? [code, match[1] ?? match[2]] : [code];
-}
+const SLICE_LENGTH = 40;
 
 function listBrandNames({ maker, range }) {
   const rangeAliases = RANGE_ALIASES.find(({ prefix }) =>
@@ -42,37 +32,20 @@ function addTexts(textIndex, texts, paintIndex) {
   texts.forEach(text => text && textIndex.addText(text, paintIndex));
 }
 
-// Paints without a code are known by name.
-function getSortLabel(paint) {
-  return paint.code || paint.names.en;
-}
-
-function* sortPaints(paints) {
-  // Caches the sort keys, so that sorting the largest range fits in one slice.
-  yield* visitInSlices(paints, SORT_KEY_SLICE_LENGTH, paint =>
-    getCodeSortKey(getSortLabel(paint)),
-  );
-  const ranges = listRanges(paints);
-  yield;
-  yield* visitInSlices(ranges, 1, range =>
-    range.paints.sort((paintA, paintB) =>
-      comparePaintCodes(getSortLabel(paintA), getSortLabel(paintB)),
-    ),
-  );
-  return ranges.flatMap(range => range.paints);
-}
-
-/** Builds the paints' listing order and a text index for each field. See createLazyIndex. */
-export function* buildLookupIndex(paints) {
-  const sortedPaints = yield* sortPaints(paints);
+/**
+ * Builds a text index for each field. See createLazyIndex.
+ * @param {object} orderIndex The lazy listing order, which posting lists refer to.
+ */
+export function* buildLookupIndex(orderIndex) {
+  const sortedPaints = orderIndex.getIndex();
   const fields = {
     code: createTextIndex(listCodeTerms),
     name: createTextIndex(listNameTerms),
     brand: createTextIndex(listNameTerms),
     keyword: createTextIndex(terms => ({ terms, phrases: [] })),
   };
-  yield* visitInSlices(sortedPaints, TEXT_SLICE_LENGTH, (paint, index) => {
-    addTexts(fields.code, listCodes(paint), index);
+  yield* visitInSlices(sortedPaints, SLICE_LENGTH, (paint, index) => {
+    addTexts(fields.code, [paint.code], index);
     addTexts(fields.name, Object.values(paint.names), index);
     addTexts(fields.brand, listBrandNames(paint), index);
     addTexts(fields.keyword, listKeywords(paint), index);

@@ -1,4 +1,3 @@
-import { appendToGroup } from '../../collections/appendToGroup';
 import {
   countActiveFilters,
   EMPTY_FILTERS,
@@ -13,32 +12,34 @@ const OWNED_WEIGHT = 4;
 const CORE_WEIGHT = 2;
 const WHOLE_NAME_WEIGHT = 1;
 
-/** Calls addMatch(paint, rank) in listing order for each paint that matches every word. */
-function visitMatches(lookupIndex, words, addMatch) {
-  const { sortedPaints, fields } = lookupIndex;
+/** Returns each paint's rank in listing order, before ownership; 0 means no match. */
+function rankPaints(indexes, words) {
+  const paints = indexes.order.getIndex();
   if (words.length === 0) {
-    sortedPaints.forEach(paint => addMatch(paint, 0));
-    return;
+    return new Uint32Array(paints.length).fill(SCORE_WEIGHT);
   }
+  const lookupIndex = indexes.lookup.getIndex();
   const scores = scorePaints(lookupIndex, words);
-  const bonuses = new Uint8Array(sortedPaints.length);
-  const wholeNameMatches = fields.name.findWholeTextMatches(words.join(''));
-  raiseScores(bonuses, wholeNameMatches, WHOLE_NAME_WEIGHT);
-  sortedPaints.forEach((paint, index) => {
+  const ranks = new Uint32Array(paints.length);
+  const { findWholeTextMatches } = lookupIndex.fields.name;
+  raiseScores(ranks, findWholeTextMatches(words.join('')), WHOLE_NAME_WEIGHT);
+  for (let index = paints.length - 1; index >= 0; index -= 1) {
     const score = scores[index];
     if (score > 0) {
-      const coreBonus = paint.isCore ? CORE_WEIGHT : 0;
-      addMatch(paint, score * SCORE_WEIGHT + coreBonus + bonuses[index]);
+      const coreBonus = paints[index].isCore ? CORE_WEIGHT : 0;
+      ranks[index] += score * SCORE_WEIGHT + coreBonus;
     }
-  });
+  }
+  return ranks;
 }
 
 /**
- * Returns the matching paints of all lookupIndexes, best first. An empty query matches all.
+ * Returns the paints that match every word of query, best first. An empty query matches all.
+ * @param {object[]} indexSets The `indexes` of each catalog to search.
  * @param {{filters?: object, ownedPaintIds?: Set<string>}} options filters may be partial.
  */
 export function lookUpPaints(
-  lookupIndexes,
+  indexSets,
   query,
   { filters, ownedPaintIds = new Set() } = {},
 ) {
@@ -48,17 +49,22 @@ export function lookUpPaints(
   }
   const allFilters = { ...EMPTY_FILTERS, ...filters };
   const isFiltered = countActiveFilters(allFilters) > 0;
-  // Ranks take few distinct values, so grouping by rank is much faster than a comparison sort.
-  const paintsByRank = new Map();
-  function addMatch(paint, rank) {
-    if (!isFiltered || matchesFilters(paint, allFilters, ownedPaintIds)) {
-      const ownedBonus = ownedPaintIds.has(paint.id) ? OWNED_WEIGHT : 0;
-      appendToGroup(paintsByRank, rank + ownedBonus, paint);
+  // Ranks are small integers, so a bucket sort replaces a much slower comparison sort.
+  const paintsByRank = [];
+  indexSets.forEach(indexes => {
+    const ranks = rankPaints(indexes, words);
+    const paints = indexes.order.getIndex();
+    for (let index = 0; index < paints.length; index += 1) {
+      const rank = ranks[index];
+      const paint = paints[index];
+      if (
+        rank >= SCORE_WEIGHT &&
+        (!isFiltered || matchesFilters(paint, allFilters, ownedPaintIds))
+      ) {
+        const ownedBonus = ownedPaintIds.has(paint.id) ? OWNED_WEIGHT : 0;
+        (paintsByRank[rank + ownedBonus] ??= []).push(paint);
+      }
     }
-  }
-  lookupIndexes.forEach(index => visitMatches(index, words, addMatch));
-  const ranks = Array.from(paintsByRank.keys()).sort(
-    (rankA, rankB) => rankB - rankA,
-  );
-  return [].concat(...ranks.map(rank => paintsByRank.get(rank)));
+  });
+  return [].concat(...Object.values(paintsByRank).reverse());
 }

@@ -1,0 +1,84 @@
+import Pipette from 'lucide-react-native/icons/pipette';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOpenResults } from '../../hooks/useOpenResults';
+import { usePaintLabels } from '../../hooks/usePaintLabels';
+import { FONTS, SPACING } from '../../utils/theme';
+import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
+import { HeroSwatch } from '../common/HeroSwatch';
+
+/** The swatch, name and main traits of a paint. */
+export function PaintSummary({ paint }) {
+  const { t } = useTranslation();
+  const { getName, getTitle } = usePaintLabels();
+  const openResults = useOpenResults();
+  const { id, hex, code, maker, range, solvent, finish, colorFamily } = paint;
+
+  const noColorCaption =
+    colorFamily === 'clear'
+      ? t('paintDetail.colorless')
+      : t('paintDetail.colorUnknown');
+  const recipeAction = hex && {
+    label: t('paintDetail.findRecipe'),
+    icon: Pipette,
+    onPress: () => openResults({ hex, label: getTitle(paint), paintId: id }),
+  };
+  const origin = [
+    maker,
+    paint.isUserPaint ? t('paintDetail.yourPaint') : range,
+  ];
+  const traits = new Set([
+    solvent && t(`paint.solvent.${solvent}`),
+    finish && t(`paint.finish.${finish}`),
+    t(`paint.colorFamily.${colorFamily}`),
+  ]);
+
+  return (
+    <>
+      <HeroSwatch
+        paint={paint}
+        caption={hex ?? noColorCaption}
+        action={recipeAction}
+        minHeight={hex ? undefined : 96}
+      />
+      <View style={styles.texts}>
+        <AppText
+          role="heading"
+          variant="subtitle"
+          selectable
+          style={[styles.title, code !== '' && styles.name]}
+        >
+          {code !== '' && (
+            <AppText variant="subtitle" style={styles.title}>
+              {code}{' '}
+            </AppText>
+          )}
+          {getName(paint)}
+        </AppText>
+        <AppText color="textSecondary">
+          {origin.filter(Boolean).join(' · ')}
+        </AppText>
+        <View style={styles.traits}>
+          {Array.from(traits)
+            .filter(Boolean)
+            .map(label => (
+              <Badge key={label} label={label} />
+            ))}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { gap: 2, paddingHorizontal: SPACING.xs },
+  title: { fontSize: 26, lineHeight: 32 },
+  name: { fontFamily: FONTS.regular },
+  traits: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    marginTop: SPACING.sm,
+  },
+});

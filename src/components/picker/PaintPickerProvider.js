@@ -1,0 +1,24 @@
+import { useMemo, useState } from 'react';
+import {
+  PickerRequestContext,
+  SetPickerRequestContext,
+} from '../../hooks/usePaintPicker';
+import { EMPTY_FILTERS } from '../../utils/catalog/paintFilters';
+
+/** Holds the request of the open picker, and the multi-select filters between openings. */
+export function PaintPickerProvider({ children }) {
+  const [request, setRequest] = useState(null);
+  const [keptFilters, setKeptFilters] = useState(EMPTY_FILTERS);
+  const contextValue = useMemo(
+    () => ({ request, keptFilters, setKeptFilters }),
+    [request, keptFilters],
+  );
+
+  return (
+    <SetPickerRequestContext value={setRequest}>
+      <PickerRequestContext value={contextValue}>
+        {children}
+      </PickerRequestContext>
+    </SetPickerRequestContext>
+  );
+}

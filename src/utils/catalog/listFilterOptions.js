@@ -1,0 +1,24 @@
+import { listRanges } from './listRanges';
+import {
+  CATEGORIES,
+  COLOR_FAMILIES,
+  PAINT_TYPES,
+  SOLVENTS,
+} from './paintAttributes';
+
+/** Lists, for each list in EMPTY_FILTERS, the values that at least one of paints has. */
+export function listFilterOptions(paints) {
+  const ranges = listRanges(paints);
+  const keepUsedValues = (values, fieldName) => {
+    const usedValues = new Set(paints.map(paint => paint[fieldName]));
+    return values.filter(value => usedValues.has(value));
+  };
+  return {
+    makers: Array.from(new Set(ranges.map(({ maker }) => maker))),
+    ranges: ranges.filter(({ range }) => range !== '').map(({ key }) => key),
+    types: keepUsedValues(PAINT_TYPES, 'type'),
+    colorFamilies: keepUsedValues(COLOR_FAMILIES, 'colorFamily'),
+    solvents: keepUsedValues(SOLVENTS, 'solvent'),
+    categories: keepUsedValues(CATEGORIES, 'category'),
+  };
+}
