@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { selectCustomColors } from '../../../redux/customColorsSlice';
+import { RecordList } from '../RecordList';
+import { CustomColorRow } from './CustomColorRow';
+import { CustomColorsEmptyState } from './CustomColorsEmptyState';
+
+export function CustomColorList() {
+  const customColors = useSelector(selectCustomColors);
+  const newestFirstColors = useMemo(
+    () => [...customColors].reverse(),
+    [customColors],
+  );
+
+  if (customColors.length === 0) {
+    return <CustomColorsEmptyState />;
+  }
+
+  return (
+    <RecordList
+      records={newestFirstColors}
+      limitName="customColors"
+      getKey={color => color.id}
+      renderRow={color => <CustomColorRow color={color} />}
+    />
+  );
+}
