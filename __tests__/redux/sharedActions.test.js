@@ -1,4 +1,4 @@
-import { changeInventoryView } from '../../src/redux/inventoryViewSlice';
+import { setInventoryLayout } from '../../src/redux/inventoryViewSlice';
 import {
   addPaintWithBarcode,
   createUserPaint,
@@ -116,7 +116,7 @@ test('deleteAllData deletes every record and keeps premium', async () => {
 
 test('deleteAllData resets the interface state', async () => {
   const app = await launchStore();
-  app.dispatch(changeInventoryView({ layout: 'grid' }));
+  app.dispatch(setInventoryLayout('grid'));
   await app.commit(deleteAllData());
   expect(app.getState().inventoryView.layout).toBe('list');
 });

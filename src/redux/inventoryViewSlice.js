@@ -1,7 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { INVENTORY_SORT_KEYS } from '../utils/inventory/sortKeys';
 
-export const INVENTORY_LAYOUTS = ['list', 'grid'];
+// Each layout remembers its own sort order.
+const SORT_FIELDS_BY_LAYOUT = { list: 'listSortKey', grid: 'gridSortKey' };
 
 export const inventoryViewSlice = createSlice({
   name: 'inventoryView',
@@ -11,20 +12,27 @@ export const inventoryViewSlice = createSlice({
     gridSortKey: 'colorFamily',
   },
   reducers: {
-    changeInventoryView(state, { payload: changes }) {
-      Object.assign(state, changes);
+    setInventoryLayout(state, { payload: layout }) {
+      state.layout = layout;
+    },
+    setInventorySortKey(state, { payload: sortKey }) {
+      state[SORT_FIELDS_BY_LAYOUT[state.layout]] = sortKey;
     },
   },
 });
 
-export const { changeInventoryView } = inventoryViewSlice.actions;
+export const { setInventoryLayout, setInventorySortKey } =
+  inventoryViewSlice.actions;
 
-export const selectInventoryView = state => state.inventoryView;
+export const selectInventoryLayout = state => state.inventoryView.layout;
+export const selectInventorySortKey = ({ inventoryView }) =>
+  inventoryView[SORT_FIELDS_BY_LAYOUT[inventoryView.layout]];
 
 export function isValidInventoryViewState(state) {
   return (
-    INVENTORY_LAYOUTS.includes(state?.layout) &&
-    INVENTORY_SORT_KEYS.includes(state.listSortKey) &&
-    INVENTORY_SORT_KEYS.includes(state.gridSortKey)
+    Object.keys(SORT_FIELDS_BY_LAYOUT).includes(state?.layout) &&
+    Object.values(SORT_FIELDS_BY_LAYOUT).every(field =>
+      INVENTORY_SORT_KEYS.includes(state[field]),
+    )
   );
 }

@@ -91,3 +91,6 @@ export const selectBottleCount = createSelector(
   ownedPaints =>
     ownedPaints.reduce((total, record) => total + record.quantity, 0),
 );
+
+export const selectOwnedQuantity = (state, catalogId) =>
+  selectOwnedPaint(state, catalogId)?.quantity ?? 0;

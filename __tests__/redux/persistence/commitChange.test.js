@@ -1,5 +1,5 @@
 import { createCustomColor } from '../../../src/redux/customColorsSlice';
-import { changeInventoryView } from '../../../src/redux/inventoryViewSlice';
+import { setInventoryLayout } from '../../../src/redux/inventoryViewSlice';
 import {
   addOwnedPaints,
   changeOwnedQuantity,
@@ -55,7 +55,7 @@ test('publishing keeps interface state that changed during the write', async () 
   const result = app.commit(incrementQuantity);
   const completeWrite = await writeStart;
 
-  app.dispatch(changeInventoryView({ layout: 'grid' }));
+  app.dispatch(setInventoryLayout('grid'));
   completeWrite();
   await result;
 

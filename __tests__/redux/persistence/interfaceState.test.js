@@ -1,4 +1,7 @@
-import { changeInventoryView } from '../../../src/redux/inventoryViewSlice';
+import {
+  setInventoryLayout,
+  setInventorySortKey,
+} from '../../../src/redux/inventoryViewSlice';
 import { setDropCount } from '../../../src/redux/mixSlice';
 import { INTERFACE_SAVE_DELAY_MS } from '../../../src/redux/persistence/createPersistenceMiddleware';
 import { flushInterfaceState } from '../../../src/redux/persistence/flushInterfaceState';
@@ -11,7 +14,7 @@ test('the mix, the search options and the sort order survive a restart', async (
   const app = await launchStore();
   app.dispatch(setDropCount(42));
   app.dispatch(changeSearchOptions({ isOwnedOnly: true }));
-  app.dispatch(changeInventoryView({ listSortKey: 'code' }));
+  app.dispatch(setInventorySortKey('code'));
 
   await jest.advanceTimersByTimeAsync(INTERFACE_SAVE_DELAY_MS);
   await app.restart();
@@ -48,7 +51,7 @@ test('the next save includes the keys of a failed one', async () => {
   await jest.runAllTimersAsync();
   app.failures.clear();
 
-  app.dispatch(changeInventoryView({ layout: 'grid' }));
+  app.dispatch(setInventoryLayout('grid'));
   await jest.runAllTimersAsync();
 
   expect((await app.readStoredState()).mix.dropCount).toBe(42);

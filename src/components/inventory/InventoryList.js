@@ -1,0 +1,111 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOpenPaintDetail } from '../../hooks/useOpenPaintDetail';
+import { useOwnedPaintActions } from '../../hooks/useOwnedPaintActions';
+import { TILE_GAP } from '../../utils/inventory/calculateGridLayout';
+import { SCREEN_MARGIN, SPACING } from '../../utils/theme';
+import { SectionHeader } from '../common/SectionHeader';
+import { InventoryRow } from './InventoryRow';
+import { PaintTile } from './PaintTile';
+
+// By default FlashList follows the first visible item, which would scroll away after a sort.
+const CONTENT_POSITION_OPTIONS = { disabled: true };
+
+const getItemKey = item => item.key;
+const getItemType = item => item.type;
+
+function GroupHeader({ groupKind, groupKey, isFirst }) {
+  const { t } = useTranslation();
+  const titles = {
+    maker: () => groupKey || t('inventory.noMaker'),
+    colorFamily: () => t(`paint.colorFamily.${groupKey}`),
+    category: () => t(`paint.category.${groupKey}`),
+    unknown: () => t('paint.unknownDescription'),
+  };
+  return (
+    <SectionHeader
+      title={titles[groupKind]()}
+      style={isFirst ? styles.firstHeader : styles.header}
+    />
+  );
+}
+
+/** Shows the result of buildListItems. It scrolls to the top when `viewKey` changes. */
+export function InventoryList({ items, tileSize, viewKey }) {
+  const listRef = useRef(null);
+  const openPaintDetail = useOpenPaintDetail();
+  const { stepQuantity, confirmDeletion } = useOwnedPaintActions();
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [viewKey]);
+
+  const renderItem = useCallback(
+    ({ item, index }) => {
+      if (item.type === 'header') {
+        return (
+          <GroupHeader
+            groupKind={item.groupKind}
+            groupKey={item.groupKey}
+            isFirst={index === 0}
+          />
+        );
+      }
+      if (item.type === 'tileRow') {
+        return (
+          <View style={styles.tileRow}>
+            {item.catalogIds.map((catalogId, columnIndex) => (
+              // Keyed by column, so that FlashList can recycle the tiles with their row.
+              <PaintTile
+                key={columnIndex}
+                catalogId={catalogId}
+                size={tileSize}
+                onOpen={openPaintDetail}
+                onDelete={confirmDeletion}
+              />
+            ))}
+          </View>
+        );
+      }
+      return (
+        <InventoryRow
+          catalogId={item.catalogId}
+          isFirst={item.isFirst}
+          isLast={item.isLast}
+          onOpen={openPaintDetail}
+          onStep={stepQuantity}
+          onDelete={confirmDeletion}
+        />
+      );
+    },
+    [confirmDeletion, openPaintDetail, stepQuantity, tileSize],
+  );
+
+  return (
+    <View style={styles.list}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, marginHorizontal: -SCREEN_MARGIN },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xl },
+  firstHeader: { paddingTop: 0 },
+  header: { paddingTop: SPACING.lg },
+  tileRow: { flexDirection: 'row', gap: TILE_GAP, paddingBottom: TILE_GAP },
+});

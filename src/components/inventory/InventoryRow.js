@@ -1,0 +1,81 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useCatalog } from '../../hooks/useCatalog';
+import { usePaintLabels } from '../../hooks/usePaintLabels';
+import { selectOwnedQuantity } from '../../redux/ownedPaintsSlice';
+import { MAX_QUANTITY } from '../../utils/records/limits';
+import { SPACING } from '../../utils/theme';
+import { Badge } from '../common/Badge';
+import { CardItem } from '../common/CardItem';
+import { PaintRow } from '../common/PaintRow';
+import { Stepper } from '../common/Stepper';
+import { SwipeToDelete } from '../common/SwipeToDelete';
+
+const SWATCH_SIZE = 44;
+
+// The badge overlays the swatch. Beside the name it would rewrap the row and move the stepper.
+function OutBadge() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.badge}>
+      <Badge label={t('paint.out')} tone="warning" />
+    </View>
+  );
+}
+
+/** Selects its own quantity, so that a stepper tap re-renders no other row. */
+export const InventoryRow = memo(function InventoryRow({
+  catalogId,
+  isFirst,
+  isLast,
+  onOpen,
+  onStep,
+  onDelete,
+}) {
+  const { t } = useTranslation();
+  const paint = useCatalog().getPaint(catalogId);
+  const title = usePaintLabels().getTitle(paint);
+  const quantity = useSelector(state => selectOwnedQuantity(state, catalogId));
+
+  return (
+    <CardItem isFirst={isFirst} isLast={isLast}>
+      <SwipeToDelete
+        itemId={catalogId}
+        onDelete={() => onDelete({ catalogId, title })}
+      >
+        {deleteActionProps => (
+          <PaintRow
+            paint={paint}
+            subtitle={paint ? undefined : catalogId}
+            value={quantity === 0 && <OutBadge />}
+            onPress={() => onOpen(catalogId)}
+            trailing={
+              <Stepper
+                label={t('inventory.quantityLabel', { paint: title })}
+                value={quantity}
+                min={0}
+                max={MAX_QUANTITY}
+                onStep={delta => onStep({ catalogId, title }, delta)}
+              />
+            }
+            {...deleteActionProps}
+          />
+        )}
+      </SwipeToDelete>
+    </CardItem>
+  );
+});
+
+const styles = StyleSheet.create({
+  badge: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -SPACING.md,
+    width: SWATCH_SIZE + 2 * SPACING.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+import { addOwnedPaints, selectOwnedPaints } from '../redux/ownedPaintsSlice';
+import { selectIsPremium } from '../redux/purchaseSlice';
+import { FREE_LIMITS } from '../utils/records/limits';
+import { useCommitChange } from './useCommitChange';
+import { usePaintPicker } from './usePaintPicker';
+import { usePaywall } from './usePaywall';
+
+/** Returns a function that opens the multi-select picker. At the free limit the Paywall opens first. */
+export function useAddOwnedPaints() {
+  const { t } = useTranslation();
+  const store = useStore();
+  const commitChange = useCommitChange();
+  const { pickPaints } = usePaintPicker();
+  const { openPaywall } = usePaywall();
+
+  return async function pickAndAddPaints() {
+    const state = store.getState();
+    const isAtLimit =
+      !selectIsPremium(state) &&
+      selectOwnedPaints(state).length >= FREE_LIMITS.ownedPaints;
+    if (isAtLimit && !(await openPaywall('ownedPaints'))) {
+      return;
+    }
+    pickPaints({
+      title: t('inventory.add'),
+      onConfirm: catalogIds =>
+        commitChange(addOwnedPaints(catalogIds), {
+          message: t('inventory.added', { count: catalogIds.length }),
+          canUndo: true,
+        }),
+    });
+  };
+}
