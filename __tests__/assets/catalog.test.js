@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import paints from '../../assets/catalog.json';
+import { readTables } from '../../scripts/catalog/readTables';
 import { normalizeBarcode } from '../../src/utils/catalog/barcode';
 import {
   CATEGORIES,
@@ -117,3 +118,14 @@ test('Tamiya acrylic XF-1 has its EAN-13 and its EAN-8', () => {
     expect.arrayContaining(['4950344069507', '45035487']),
   );
 });
+
+test.each(readTables().nameCorrections)(
+  '$language names read $replacement, not $text',
+  ({ language, text, replacement }) => {
+    const allNames = paints.map(paint => paint.names[language]).join('\n');
+    expect([allNames.includes(replacement), allNames.includes(text)]).toEqual([
+      true,
+      false,
+    ]);
+  },
+);

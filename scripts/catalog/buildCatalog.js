@@ -1,3 +1,4 @@
+import { correctNames } from './createNames';
 import { createPaint } from './createPaint';
 import { indexSources } from './indexSources';
 import { selectEntries } from './selectEntries';
@@ -36,7 +37,8 @@ export function buildCatalog(sources, tables) {
       indexes,
       getCorrections(entry.product.id, tables),
     );
-    return isListed(entry.product, paint) ? [paint] : [];
+    const names = correctNames(paint.names, tables.nameCorrections);
+    return isListed(entry.product, paint) ? [{ ...paint, names }] : [];
   });
 }
 

@@ -11,7 +11,8 @@ export function chooseColorFamily({ name, hex, type }) {
   if (type === 'metallic') {
     return 'metal';
   }
-  if (type === 'clear') {
+  // The family `clear` without a HEX would mean that the paint is colorless.
+  if (type === 'clear' && hex !== null) {
     return 'clear';
   }
   const namedFamilies = listNamedFamilies(name);

@@ -1,6 +1,6 @@
 // Each word lists the families that it can mean, the most usual one first.
 const WORDS_BY_FAMILIES = [
-  [['red'], 'red rot scarlet crimson carmine vermilion vermillion'],
+  [['red'], 'red rot rouge scarlet crimson carmine vermilion vermillion'],
   [['red', 'purple'], 'pink rose magenta'],
   [['orange'], 'orange'],
   [['yellow'], 'yellow gelb lemon'],

@@ -24,3 +24,15 @@ export function createNames({ englishName, japaneseName, chineseName }) {
   }
   return names;
 }
+
+/** Replaces each `text` of `nameCorrections` in the name of its `language`. */
+export function correctNames(names, nameCorrections) {
+  const correctedNames = { ...names };
+  for (const { language, text, replacement } of nameCorrections) {
+    correctedNames[language] &&= correctedNames[language].replace(
+      text,
+      replacement,
+    );
+  }
+  return correctedNames;
+}

@@ -18,11 +18,12 @@ function matchesHue({ lightness, chroma, hue }, start, end) {
 const RULES_BY_FAMILY = {
   red: color => matchesHue(color, 325, 62),
   orange: color => matchesHue(color, 30, 90),
-  yellow: color => matchesHue(color, 58, 115),
+  yellow: color => matchesHue(color, 58, 115) && color.lightness > 42,
   green: color => matchesHue(color, 78, 230),
   // Pale "duck egg" blues are greenish.
   blue: color => matchesHue(color, color.chroma < 21 ? 160 : 175, 312),
-  purple: color => matchesHue(color, 275, 25),
+  // The "violet" of Luftwaffe names such as Grey Violet is not a purple.
+  purple: ({ chroma, hue }) => chroma >= 7 && isHueBetween(hue, 275, 25),
   brown: color => matchesHue(color, 5, 102) && color.chroma < 65,
   // Greys lean to blue, green or brown, but teal is a fault of the source.
   grey: ({ chroma, hue }) => chroma < (isHueBetween(hue, 165, 222) ? 13 : 24),

@@ -7,6 +7,7 @@ export function readTables() {
   return {
     ranges: readTable('ranges.csv'),
     colorCorrections: readTable('colorCorrections.csv'),
+    nameCorrections: readTable('nameCorrections.csv'),
     attributeCorrections: readTable('attributeCorrections.csv'),
   };
 }

@@ -81,7 +81,12 @@ function runImport({ products, barcodes = [], colorCorrections = [] }) {
   importCatalog({
     sourceDirectory: directory,
     assetsDirectory: directory,
-    tables: { ranges, colorCorrections, attributeCorrections: [] },
+    tables: {
+      ranges,
+      colorCorrections,
+      attributeCorrections: [],
+      nameCorrections: [],
+    },
   });
   return readCatalog();
 }
