@@ -14,6 +14,8 @@ export const SetPickerRequestContext = createContext(null);
  *
  * `pickPaints({title, limitName, onConfirm})` closes when `await onConfirm(catalogIds)` is true,
  * and otherwise keeps the selection. `limitName` is 'ownedPaints' or 'shoppingItems'.
+ * With `requiredCount` it asks for exactly that many paints, and no free limit applies.
+ * It also takes `isMixableOnly` and `excludedIds`.
  */
 export function usePaintPicker() {
   const navigation = useNavigation();
@@ -27,7 +29,12 @@ export function usePaintPicker() {
     return {
       pickPaint: request => openPicker({ ...request, isMultiple: false }),
       pickPaints: request =>
-        openPicker({ limitName: 'ownedPaints', ...request, isMultiple: true }),
+        openPicker({
+          limitName: 'ownedPaints',
+          ...request,
+          isMultiple: true,
+          isBulkEntry: request.requiredCount === undefined,
+        }),
     };
   }, [navigation, setRequest]);
 }

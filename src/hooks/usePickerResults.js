@@ -20,9 +20,9 @@ export function usePickerResults(request, query, filters) {
     [catalog, request],
   );
   const results = useMemo(() => {
-    // Someone who browses for paints to add follows code order and should not have to scroll past their own.
+    // Bulk entry without a query follows code order, so owned paints must not move to the top.
     const isOwnershipIgnored =
-      request.isMultiple && query.trim() === '' && !filters.isOwnedOnly;
+      request.isBulkEntry && query.trim() === '' && !filters.isOwnedOnly;
     const matches = catalog.searchPaints(query, {
       filters,
       ownedPaintIds: isOwnershipIgnored ? undefined : ownedPaintIds,

@@ -16,7 +16,9 @@ export function PaintColorField({
   const [hasBlurred, setHasBlurred] = useState(false);
   const isEmpty = error === 'empty';
   const isErrorShown = error && (hasSubmitted || (hasBlurred && !isEmpty));
-  const errorKey = isEmpty ? 'userPaint.colorRequired' : `color.${error}`;
+  const errorKey = isEmpty
+    ? 'userPaint.colorRequired'
+    : `color.inputError.${error}`;
 
   return (
     <TextField

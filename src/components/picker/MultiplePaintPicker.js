@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePaintSelection } from '../../hooks/usePaintSelection';
-import { Button } from '../common/Button';
 import { Screen } from '../common/Screen';
-import { FreeLimitCount } from './FreeLimitCount';
 import { PaintBrowser } from './PaintBrowser';
+import { SelectionFooter } from './SelectionFooter';
 
 export function MultiplePaintPicker({ request, filters, onChangeFilters }) {
   const { t } = useTranslation();
@@ -15,7 +14,7 @@ export function MultiplePaintPicker({ request, filters, onChangeFilters }) {
   const [isSaving, setIsSaving] = useState(false);
   const count = selection.selectedIds.size;
 
-  const disableGuard = useDiscardGuard(count > 0, {
+  const disableGuard = useDiscardGuard(request.isBulkEntry && count > 0, {
     title: t('picker.discardTitle'),
     message: t('picker.discardMessage', { count }),
     confirmLabel: t('picker.discard'),
@@ -38,22 +37,12 @@ export function MultiplePaintPicker({ request, filters, onChangeFilters }) {
       dismiss="close"
       isScrollable={false}
       footer={
-        <>
-          <FreeLimitCount
-            limitName={request.limitName}
-            selectedIds={selection.selectedIds}
-          />
-          <Button
-            label={
-              count === 0
-                ? t('picker.confirmEmpty')
-                : t('picker.confirm', { count })
-            }
-            disabled={count === 0}
-            isBusy={isSaving}
-            onPress={confirmSelection}
-          />
-        </>
+        <SelectionFooter
+          request={request}
+          selectedIds={selection.selectedIds}
+          isSaving={isSaving}
+          onConfirm={confirmSelection}
+        />
       }
     >
       <PaintBrowser

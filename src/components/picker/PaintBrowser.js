@@ -79,7 +79,7 @@ export function PaintBrowser({
           header={
             <ResultSummary
               results={results}
-              selection={selection}
+              selection={request.isBulkEntry ? selection : undefined}
               isNarrowed={isFiltered || deferredQuery.trim() !== ''}
             />
           }

@@ -5,7 +5,7 @@ import {
 } from '../../hooks/usePaintPicker';
 import { EMPTY_FILTERS } from '../../utils/catalog/paintFilters';
 
-/** Holds the request of the open picker, and the multi-select filters between openings. */
+/** Holds the request of the open picker, and the filters of bulk entry between openings. */
 export function PaintPickerProvider({ children }) {
   const [request, setRequest] = useState(null);
   const [keptFilters, setKeptFilters] = useState(EMPTY_FILTERS);

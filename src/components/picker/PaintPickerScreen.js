@@ -1,5 +1,6 @@
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { PickerRequestContext } from '../../hooks/usePaintPicker';
+import { EMPTY_FILTERS } from '../../utils/catalog/paintFilters';
 import { MultiplePaintPicker } from './MultiplePaintPicker';
 import { SinglePaintPicker } from './SinglePaintPicker';
 
@@ -7,14 +8,14 @@ import { SinglePaintPicker } from './SinglePaintPicker';
 export function PaintPickerScreen() {
   const { request, keptFilters, setKeptFilters } =
     useContext(PickerRequestContext);
+  const [filters, setFilters] = useState(EMPTY_FILTERS);
+  const Picker = request.isMultiple ? MultiplePaintPicker : SinglePaintPicker;
 
-  return request.isMultiple ? (
-    <MultiplePaintPicker
+  return (
+    <Picker
       request={request}
-      filters={keptFilters}
-      onChangeFilters={setKeptFilters}
+      filters={request.isBulkEntry ? keptFilters : filters}
+      onChangeFilters={request.isBulkEntry ? setKeptFilters : setFilters}
     />
-  ) : (
-    <SinglePaintPicker request={request} />
   );
 }

@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EMPTY_FILTERS } from '../../utils/catalog/paintFilters';
 import { Banner } from '../common/Banner';
 import { Screen } from '../common/Screen';
 import { PaintBrowser } from './PaintBrowser';
 
-export function SinglePaintPicker({ request }) {
+export function SinglePaintPicker({ request, filters, onChangeFilters }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [filters, setFilters] = useState(EMPTY_FILTERS);
   const { title, barcode, onPick } = request;
 
   const pickPaint = useCallback(
@@ -35,7 +33,7 @@ export function SinglePaintPicker({ request }) {
       <PaintBrowser
         request={request}
         filters={filters}
-        onChangeFilters={setFilters}
+        onChangeFilters={onChangeFilters}
         onPressPaint={pickPaint}
       />
     </Screen>

@@ -1,5 +1,6 @@
 const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
+const SMALL_VOWEL = /[ぁぃぅぇぉ]/g;
 const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'’]/g;
 const DASH_AFTER_KANA = /([\u3041-\u309a])[-\u2010-\u2015\u2212](?![a-z\d])/g;
 const LONG_VOWEL_MARK_WITHOUT_KANA = /(^|[^\u3041-\u309a])ー+/g;
@@ -14,12 +15,17 @@ function convertToHiragana(katakana) {
   );
 }
 
+function enlargeVowel(smallVowel) {
+  return String.fromCharCode(smallVowel.charCodeAt(0) + 1);
+}
+
 // Decomposition also lets a Hangul syllable match while it is still being composed.
 function foldNonAsciiText(text) {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(KATAKANA, convertToHiragana)
+    .replace(SMALL_VOWEL, enlargeVowel)
     .replace(DASH_AFTER_KANA, '$1ー')
     .replace(LONG_VOWEL_MARK_WITHOUT_KANA, '$1-')
     .replace(JAPANESE_GRAY, JAPANESE_GREY)
@@ -27,7 +33,7 @@ function foldNonAsciiText(text) {
 }
 
 /**
- * Folds case, width, accents, kana type and the spellings of grey.
+ * Folds case, width, accents, kana type, small vowels and the spellings of grey.
  * ー stays a long vowel mark after kana, and becomes a hyphen elsewhere.
  */
 export function normalizeText(text) {
