@@ -5,12 +5,17 @@ import { isValidRatio } from '../utils/ratios/isValidRatio';
 import { MAX_PAINT_COUNT, MIN_PAINT_COUNT } from '../utils/ratios/ratioLimits';
 import {
   appendComponent,
+  getMaxPercent,
   moveComponent,
   removeComponent,
 } from '../utils/ratios/rebalance';
+import { selectCustomColors } from './customColorsSlice';
 
-const hasPaint = ({ components }, catalogId) =>
-  components.some(component => component.catalogId === catalogId);
+const findComponent = ({ components }, catalogId) =>
+  components.find(component => component.catalogId === catalogId);
+
+const hasPaint = (state, catalogId) =>
+  findComponent(state, catalogId) !== undefined;
 
 const omitId = (catalogIds, omittedId) =>
   catalogIds.filter(catalogId => catalogId !== omittedId);
@@ -71,9 +76,7 @@ export const mixSlice = createSlice({
       }
     },
     stepPercent(state, { payload: { catalogId, delta } }) {
-      const component = state.components.find(
-        candidate => candidate.catalogId === catalogId,
-      );
+      const component = findComponent(state, catalogId);
       if (component) {
         adjustPercent(state, catalogId, component.percent + delta);
       }
@@ -164,6 +167,19 @@ export const {
 } = mixSlice.actions;
 
 export const selectMix = state => state.mix;
+
+export const selectOpenedCustomColor = state =>
+  selectCustomColors(state).find(({ id }) => id === state.mix.customColorId);
+
+export const selectPercent = (state, catalogId) =>
+  findComponent(state.mix, catalogId)?.percent;
+
+export const selectMaxPercent = (state, catalogId) =>
+  getMaxPercent(state.mix, catalogId);
+
+export const selectIsLimitedByLock = (state, catalogId) =>
+  selectMaxPercent(state, catalogId) <
+  getMaxPercent({ ...state.mix, lockedIds: [] }, catalogId);
 
 export function isValidMixState(state) {
   return (

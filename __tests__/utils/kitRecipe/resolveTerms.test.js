@@ -53,7 +53,8 @@ test('prefers one solvent to an owned paint', () => {
 });
 
 test("follows the solvent of the user's choice", () => {
-  const chosenPaints = new Map([['XF-2', catalog.getPaint(ENAMEL_WHITE_ID)]]);
+  const [{ key }] = resolveText('XF-2:1 + XF-23:1');
+  const chosenPaints = new Map([[key, catalog.getPaint(ENAMEL_WHITE_ID)]]);
   const terms = resolveText('XF-2:1 + XF-23:1', { chosenPaints });
 
   expect(listSolvents(terms)).toEqual(['enamel', 'enamel']);

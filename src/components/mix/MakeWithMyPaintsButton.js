@@ -1,0 +1,22 @@
+import Palette from 'lucide-react-native/icons/palette';
+import { useTranslation } from 'react-i18next';
+import { useMixGetter, useMixSelector } from '../../hooks/useMixSelector';
+import { useOpenResults } from '../../hooks/useOpenResults';
+import { Button } from '../common/Button';
+
+export function MakeWithMyPaintsButton() {
+  const { t } = useTranslation();
+  const getMix = useMixGetter();
+  const openResults = useOpenResults();
+  const hasColor = useMixSelector(({ hex }) => hex !== null);
+
+  return (
+    <Button
+      variant="secondary"
+      icon={Palette}
+      label={t('common.makeWithMyPaints')}
+      disabled={!hasColor}
+      onPress={() => openResults({ hex: getMix().hex }, { isOwnedOnly: true })}
+    />
+  );
+}
