@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { refreshPurchase, subscribeToPurchases } from '../redux/purchaseThunks';
+import { useAppStateChange } from './useAppStateChange';
 
 /** Keeps the premium status in step with the store. Mount it once. */
 export function useBillingConnection() {
@@ -10,14 +10,12 @@ export function useBillingConnection() {
   useEffect(() => {
     const unsubscribe = dispatch(subscribeToPurchases());
     dispatch(refreshPurchase());
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        dispatch(refreshPurchase());
-      }
-    });
-    return () => {
-      unsubscribe();
-      subscription.remove();
-    };
+    return unsubscribe;
   }, [dispatch]);
+
+  useAppStateChange(appState => {
+    if (appState === 'active') {
+      dispatch(refreshPurchase());
+    }
+  });
 }

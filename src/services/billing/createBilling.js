@@ -21,6 +21,7 @@ export function createBilling({
   const publishOutcome = outcome =>
     listeners.forEach(listener => listener(outcome));
   const session = createStoreSession({ storeClient, onUpdate: publishOutcome });
+  let activePurchase = null;
 
   /** Applies the timeout to a lookup. A purchase that it finds too late is still published. */
   async function awaitLookup(lookup) {
@@ -92,7 +93,13 @@ export function createBilling({
   }
 
   return {
-    buyPremium: () => runUnlessOwned(payOrRestore),
+    /** Concurrent calls share one payment. */
+    buyPremium() {
+      activePurchase ??= runUnlessOwned(payOrRestore).finally(() => {
+        activePurchase = null;
+      });
+      return activePurchase;
+    },
 
     restorePurchase: () => runUnlessOwned(syncAndFindPurchase),
 
@@ -112,7 +119,9 @@ export function createBilling({
     /** Reports outcomes that no call is waiting for. Returns the unsubscribe function. */
     subscribe(listener) {
       listeners.add(listener);
-      return () => listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+      };
     },
   };
 }

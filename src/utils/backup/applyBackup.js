@@ -1,4 +1,4 @@
-import { mapBackupLists } from './backupFormat';
+import { mapCollections } from './backupFormat';
 import {
   mergeOwnedPaint,
   mergeRecords,
@@ -20,32 +20,18 @@ const MERGE_RULES = {
   },
 };
 
-// One side may have deleted a user paint that the other side still owns or plans to buy.
-function undeleteListedUserPaints({ ownedPaints, shoppingItems, userPaints }) {
-  const listedIds = new Set(
-    [...ownedPaints, ...shoppingItems].map(record => record.catalogId),
-  );
-  return userPaints.map(paint =>
-    paint.isDeleted && listedIds.has(paint.id)
-      ? { ...paint, isDeleted: false }
-      : paint,
-  );
-}
-
 function mergeBackup(records, backup) {
-  const lists = mapBackupLists(listName =>
-    mergeRecords(records[listName], backup[listName], MERGE_RULES[listName]),
-  );
   return {
-    ...lists,
-    userPaints: undeleteListedUserPaints(lists),
+    ...mapCollections(name =>
+      mergeRecords(records[name], backup[name], MERGE_RULES[name]),
+    ),
     settings: records.settings,
   };
 }
 
 function replaceWithBackup(records, backup) {
   return {
-    ...mapBackupLists(listName => backup[listName]),
+    ...mapCollections(name => backup[name]),
     settings: { ...records.settings, ...backup.settings },
   };
 }

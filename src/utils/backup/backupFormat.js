@@ -1,18 +1,19 @@
-export const BACKUP_SCHEMA_VERSION = 1;
+import { COLLECTION_NAMES } from '../records/schemas';
 
-export const BACKUP_LIST_NAMES = [
-  'ownedPaints',
-  'shoppingItems',
-  'customColors',
-  'userPaints',
-  'barcodeLinks',
-];
+export const BACKUP_SCHEMA_VERSION = 1;
 
 export const BACKUP_SETTING_NAMES = ['language', 'theme', 'dropMl'];
 
-/** Builds an object that holds getValue(listName) for every record list. */
-export function mapBackupLists(getValue) {
+// Above the largest export: five collections of at most 1.9 MB each.
+export const MAX_BACKUP_MEGABYTES = 16;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
+
+// The format nests 5 levels. The margin admits extra keys from other tools.
+export const MAX_NESTING_DEPTH = 32;
+
+/** Builds an object that holds getValue(collectionName) for every collection. */
+export function mapCollections(getValue) {
   return Object.fromEntries(
-    BACKUP_LIST_NAMES.map(listName => [listName, getValue(listName)]),
+    COLLECTION_NAMES.map(name => [name, getValue(name)]),
   );
 }

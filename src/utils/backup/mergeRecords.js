@@ -1,12 +1,4 @@
-/** Keeps both notes, unless one contains the other. The result is never truncated. */
-function mergeNotes(deviceNote, backupNote) {
-  if (deviceNote.includes(backupNote)) {
-    return deviceNote;
-  }
-  return backupNote.includes(deviceNote)
-    ? backupNote
-    : `${deviceNote}\n${backupNote}`;
-}
+import { mergeNotes } from '../records/mergeNotes';
 
 // Returns the same object when nothing differs, so callers detect updates by identity.
 function applyChanges(record, changes) {

@@ -1,8 +1,5 @@
-import {
-  BACKUP_LIST_NAMES,
-  BACKUP_SCHEMA_VERSION,
-  BACKUP_SETTING_NAMES,
-} from './backupFormat';
+import { COLLECTION_NAMES } from '../records/schemas';
+import { BACKUP_SCHEMA_VERSION, BACKUP_SETTING_NAMES } from './backupFormat';
 
 function serializeList(records) {
   const lines = records.map(record => `\n    ${JSON.stringify(record)}`);
@@ -15,10 +12,11 @@ export function serializeBackup(records, exportDate) {
     ['schemaVersion', BACKUP_SCHEMA_VERSION],
     ['exportedAt', JSON.stringify(exportDate.toISOString())],
     ['settings', JSON.stringify(records.settings, BACKUP_SETTING_NAMES)],
-    ...BACKUP_LIST_NAMES.map(name => [name, serializeList(records[name])]),
+    ...COLLECTION_NAMES.map(name => [name, serializeList(records[name])]),
   ];
   const lines = members.map(([name, json]) => `  "${name}": ${json}`);
-  return `{\n${lines.join(',\n')}\n}\n`;
+  // Import treats an unescaped U+FFFD as a decoding error.
+  return `{\n${lines.join(',\n')}\n}\n`.replace(/\uFFFD/g, '\\ufffd');
 }
 
 /** Names the file after the local calendar date of exportDate. */

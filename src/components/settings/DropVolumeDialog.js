@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { parseNumberInput } from '../../utils/input/parseNumberInput';
+import { MAX_DROP_ML, MIN_DROP_ML } from '../../utils/records/limits';
+import { Dialog } from '../common/Dialog';
+import { TextField } from '../common/TextField';
+
+const RANGE = { min: MIN_DROP_ML, max: MAX_DROP_ML };
+
+/** `onSave(dropMl)` resolves to whether the value was saved. */
+export function DropVolumeDialog({ dropMl, onSave, onClose }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState(String(dropMl));
+  const { value, isInvalid } = parseNumberInput(text, {
+    ...RANGE,
+    isInteger: false,
+  });
+
+  async function saveValue() {
+    if (value !== null && (await onSave(value))) {
+      onClose();
+    }
+  }
+
+  return (
+    <Dialog
+      isOpen
+      title={t('settings.dropVolume')}
+      message={t('settings.dropVolumeHelp')}
+      onClose={onClose}
+      actions={[
+        {
+          label: t('common.save'),
+          disabled: value === null,
+          onPress: saveValue,
+        },
+        { label: t('common.cancel'), variant: 'secondary', onPress: onClose },
+      ]}
+    >
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        inputMode="decimal"
+        label={t('settings.dropVolumeField')}
+        hint={t('settings.dropVolumeHint', RANGE)}
+        error={isInvalid ? t('settings.dropVolumeError', RANGE) : null}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={saveValue}
+      />
+    </Dialog>
+  );
+}
