@@ -1,0 +1,91 @@
+import fc from 'fast-check';
+import {
+  deleteAllData,
+  deleteUserPaint,
+  importBackup,
+} from '../../src/redux/sharedActions';
+import { parseBackup } from '../../src/utils/backup/parseBackup';
+import { serializeBackup } from '../../src/utils/backup/serializeBackup';
+import { VERSION_1_TEXT } from '../support/backupFiles';
+import {
+  buildShoppingItem,
+  buildUserPaint,
+  PREMIUM_PURCHASE,
+} from '../support/buildRecords';
+import { launchStore } from '../support/launchStore';
+import { recordStateArbitrary } from '../support/recordArbitraries';
+
+const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 40 };
+
+// Passes the text through UTF-8 bytes, as a file does.
+const exportText = state =>
+  Buffer.from(serializeBackup(state, new Date())).toString();
+
+async function importText(app, text, mode) {
+  const { status } = await app.commit(
+    importBackup({ backup: parseBackup(text), mode }),
+  );
+  expect(status).toBe('saved');
+}
+
+test('export, Delete all data and Replace restore any stored state', async () => {
+  await fc.assert(
+    fc.asyncProperty(recordStateArbitrary, async records => {
+      const app = await launchStore(records);
+      const text = exportText(app.getState());
+      await app.commit(deleteAllData());
+
+      await importText(app, text, 'replace');
+
+      expect(await app.readStoredState()).toMatchObject(records);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('merging a file a second time changes nothing more', async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      recordStateArbitrary,
+      recordStateArbitrary,
+      async (deviceRecords, backupRecords) => {
+        const app = await launchStore(deviceRecords);
+        await importText(app, exportText(backupRecords), 'merge');
+        const mergedState = app.getState();
+
+        await importText(app, exportText(backupRecords), 'merge');
+
+        expect(app.getState()).toEqual(mergedState);
+      },
+    ),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test('merging keeps a deleted user paint deleted while only the shopping list refers to it', async () => {
+  const app = await launchStore({
+    userPaints: [buildUserPaint('user/1', { isDeleted: true })],
+    shoppingItems: [buildShoppingItem('user/1')],
+  });
+
+  await importText(app, exportText(app.getState()), 'merge');
+
+  expect(app.getState().userPaints[0].isDeleted).toBe(true);
+});
+
+test('merging an older backup brings back a user paint with its bottles', async () => {
+  const app = await launchStore();
+  await importText(app, VERSION_1_TEXT, 'replace');
+  await app.commit(deleteUserPaint(app.getState().userPaints[0].id));
+
+  await importText(app, VERSION_1_TEXT, 'merge');
+
+  expect(app.getState().userPaints[0].isDeleted).toBe(false);
+  expect(app.getState().ownedPaints).toHaveLength(3);
+});
+
+test('an export never contains the purchase', async () => {
+  const app = await launchStore({ purchase: PREMIUM_PURCHASE });
+
+  expect(exportText(app.getState())).not.toMatch(/premium|purchase/);
+});
