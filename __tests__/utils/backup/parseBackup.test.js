@@ -34,6 +34,10 @@ test.each([
     VERSION_1_TEXT.replace('"quantity":2', '"quantity":2.0'),
   ],
   [
+    'null for an empty note',
+    editBackupText(file => Object.assign(file.ownedPaints[1], { note: null })),
+  ],
+  [
     'purchase fields',
     editBackupText(file =>
       Object.assign(file.settings, { premium: true, purchaseId: 'x' }),

@@ -1,22 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePurchase } from '../../hooks/usePurchase';
 import { FREE_LIMITS } from '../../utils/records/limits';
 import { SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
-import { ChipFan } from '../common/ChipFan';
 import { Screen } from '../common/Screen';
+import { FlexibleChipFan } from './FlexibleChipFan';
 import { PaywallFooter } from './PaywallFooter';
 import { PaywallSuccess } from './PaywallSuccess';
 import { PlanTable } from './PlanTable';
 
-// Below this height, the illustration would push the table out of view.
-const MIN_HEIGHT_FOR_ILLUSTRATION = 720;
-
 export function PaywallScreen({ route }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const purchase = usePurchase();
   const [wasPremiumOnOpen] = useState(purchase.isPremium);
   const limitName = route.params?.limitName;
@@ -31,8 +27,8 @@ export function PaywallScreen({ route }) {
 
   return (
     <Screen dismiss="close" footer={<PaywallFooter purchase={purchase} />}>
+      <FlexibleChipFan maxHeight={160} />
       <View style={styles.introduction}>
-        {height >= MIN_HEIGHT_FOR_ILLUSTRATION && <ChipFan />}
         <AppText
           role="heading"
           variant="title"
@@ -45,11 +41,14 @@ export function PaywallScreen({ route }) {
           {purchase.isPremium ? t('purchase.premiumDescription') : offer}
         </AppText>
       </View>
-      <PlanTable limitName={limitName} />
+      <View style={styles.plans}>
+        <PlanTable limitName={limitName} />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', gap: SPACING.xs },
+  plans: { flexGrow: 0.5 },
 });

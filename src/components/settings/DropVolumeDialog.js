@@ -7,7 +7,6 @@ import { TextField } from '../common/TextField';
 
 const RANGE = { min: MIN_DROP_ML, max: MAX_DROP_ML };
 
-/** `onSave(dropMl)` resolves to whether the value was saved. */
 export function DropVolumeDialog({ dropMl, onSave, onClose }) {
   const { t } = useTranslation();
   const [text, setText] = useState(String(dropMl));
@@ -16,9 +15,10 @@ export function DropVolumeDialog({ dropMl, onSave, onClose }) {
     isInteger: false,
   });
 
-  async function saveValue() {
-    if (value !== null && (await onSave(value))) {
+  function saveValue() {
+    if (value !== null) {
       onClose();
+      onSave(value);
     }
   }
 

@@ -1,19 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCommitChange } from '../../hooks/useCommitChange';
 import { changeSettings } from '../../redux/settingsSlice';
 import { SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { ChipFan } from '../common/ChipFan';
 import { Screen } from '../common/Screen';
+import { FlexibleChipFan } from '../paywall/FlexibleChipFan';
 import { NoticeCard } from './NoticeCard';
-
-const FAN_WIDTH_PER_WINDOW_HEIGHT = 0.26;
 
 export function FirstLaunchNotice() {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const commitChange = useCommitChange();
   const acceptNotice = () =>
     commitChange(changeSettings({ hasSeenNotice: true }));
@@ -22,8 +19,8 @@ export function FirstLaunchNotice() {
     <Screen
       footer={<Button label={t('notice.start')} onPress={acceptNotice} />}
     >
+      <FlexibleChipFan maxHeight={190} />
       <View style={styles.welcome}>
-        <ChipFan width={height * FAN_WIDTH_PER_WINDOW_HEIGHT} />
         <AppText
           role="heading"
           variant="title"
@@ -45,8 +42,7 @@ const styles = StyleSheet.create({
   welcome: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: SPACING.sm,
-    padding: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
   },
 });

@@ -46,6 +46,7 @@ const NORMALIZERS = {
   exportedAt: normalizeTimestamp,
   updatedAt: normalizeTimestamp,
   components: normalizeComponents,
+  note: value => value ?? '',
 };
 
 export function normalizeField(fieldName, value) {
