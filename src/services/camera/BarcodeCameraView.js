@@ -38,6 +38,8 @@ export function BarcodeCameraView({
       outputs={[barcodeOutput]}
       torchMode={isRunning && device.hasTorch ? torchMode : undefined}
       zoom={isRunning ? zoomFactor : undefined}
+      // Android's default SurfaceView ignores its parent's rounded corners.
+      implementationMode="compatible"
       enableNativeTapToFocusGesture
       onStarted={() => setHasStarted(true)}
       onStopped={() => setHasStarted(false)}

@@ -1,10 +1,10 @@
 import { normalizeBarcode } from '../catalog/barcode';
 
-// A barcode has left the frame after this long without a reading. Refocusing interrupts
-// readings for up to about a second.
+// A barcode has left the frame after this long without a reading. The margin is for
+// refocusing, which interrupts the readings.
 export const ABSENCE_TIMEOUT_MS = 1500;
 // Also covers restarting the camera and aiming it again.
-export const RESUME_TIMEOUT_MS = 4000;
+export const RESTART_TIMEOUT_MS = 4000;
 
 /**
  * Turns per-frame camera readings into one event for each time that a barcode
@@ -12,7 +12,6 @@ export const RESUME_TIMEOUT_MS = 4000;
  */
 export function createBarcodeFilter() {
   const expiryByBarcode = new Map();
-  let isPaused = false;
 
   function deleteExpiredBarcodes(timestamp) {
     for (const [barcode, expiry] of expiryByBarcode) {
@@ -28,32 +27,30 @@ export function createBarcodeFilter() {
   }
 
   return {
-    /** @returns {string[]} The valid barcodes among `values` that are new in the frame, normalized. */
-    filterNewBarcodes(values, timestamp) {
-      if (isPaused) {
-        return [];
-      }
+    /**
+     * Returns the first valid barcode among `values` that is new in the frame, normalized.
+     * Any other new barcode is returned for a later frame.
+     */
+    findNewBarcode(values, timestamp) {
       deleteExpiredBarcodes(timestamp);
-      const barcodes = new Set(values.map(normalizeBarcode).filter(Boolean));
-      const newBarcodes = [...barcodes].filter(
+      const barcodes = values.map(normalizeBarcode).filter(Boolean);
+      const newBarcode = barcodes.find(
         barcode => !expiryByBarcode.has(barcode),
       );
-      for (const barcode of barcodes) {
-        extendExpiry(barcode, timestamp + ABSENCE_TIMEOUT_MS);
-      }
-      return newBarcodes;
+      barcodes
+        .filter(
+          barcode => barcode === newBarcode || expiryByBarcode.has(barcode),
+        )
+        .forEach(barcode =>
+          extendExpiry(barcode, timestamp + ABSENCE_TIMEOUT_MS),
+        );
+      return newBarcode;
     },
 
-    /** Ignores readings until resumeFilter. A stopping camera still delivers a few frames. */
-    pauseFilter() {
-      isPaused = true;
-    },
-
-    /** Treats the barcodes that were last in the frame as still being there. */
-    resumeFilter(timestamp) {
-      isPaused = false;
+    /** After a period without readings, assumes that the frame is unchanged until `expiry`. */
+    retainBarcodes(expiry) {
       for (const barcode of expiryByBarcode.keys()) {
-        extendExpiry(barcode, timestamp + RESUME_TIMEOUT_MS);
+        extendExpiry(barcode, expiry);
       }
     },
   };
