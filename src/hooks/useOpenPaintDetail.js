@@ -1,0 +1,12 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+/** Returns `openPaintDetail(catalogId)`. It pushes, so one Paint Detail can open another. */
+export function useOpenPaintDetail() {
+  const navigation = useNavigation();
+  return useCallback(
+    catalogId =>
+      navigation.dispatch(StackActions.push('PaintDetail', { catalogId })),
+    [navigation],
+  );
+}
