@@ -1,9 +1,12 @@
 import { searchRecipes } from '../../src/utils/recipes/searchRecipes';
 
+const STALLED_PROGRESS = 0.4;
+
 /**
  * Stands in for the search worker service. The search runs on the calling
  * thread, after one turn of the event loop in which the caller can cancel it.
- * @param {{failures?: Set<string>}} [options] The failure "search" rejects.
+ * @param {{failures?: Set<string>}} [options] The failure "search" rejects, and
+ *   "searchStalled" waits until the caller cancels.
  */
 export function createPreviewSearchWorker({ failures = new Set() } = {}) {
   return {
@@ -11,6 +14,10 @@ export function createPreviewSearchWorker({ failures = new Set() } = {}) {
       await new Promise(resolve => setTimeout(resolve, 0));
       if (failures.has('search')) {
         throw new Error('Simulated failure of the search runtime');
+      }
+      if (failures.has('searchStalled')) {
+        onProgress?.(STALLED_PROGRESS);
+        await new Promise(resolve => signal.addEventListener('abort', resolve));
       }
       const isCancelled = () => signal?.aborted ?? false;
       if (isCancelled()) {

@@ -1,0 +1,3 @@
+export default function stopPreviewServer() {
+  globalThis.previewServer.stop();
+}
