@@ -1,5 +1,6 @@
 import { calculateDeltaE } from '../../src/utils/color/deltaE';
 import { convertHexToLab } from '../../src/utils/color/lab';
+import { findNamedStandards } from '../../src/utils/standards/findNamedStandards';
 import { listNamedFamilies } from './colorWords';
 import { matchesFamily } from './matchesFamily';
 
@@ -7,16 +8,6 @@ import { matchesFamily } from './matchesFamily';
 const MAX_STANDARD_DELTA_E = 15;
 const MAX_STANDARD_CHROMATIC_DELTA_E = 9;
 const AUDITED_TYPES = ['acrylic', 'lacquer', 'enamel', 'primer'];
-const STANDARD_PATTERN = /\b(FS|RAL|RLM|ANA|BS)(?: 381C?)? (\d+)\b/g;
-
-/** Returns the records of `standards` whose number appears in `name`. */
-export function findNamedStandards(name, standards) {
-  return [...name.matchAll(STANDARD_PATTERN)].flatMap(([, system, number]) =>
-    standards.filter(
-      standard => standard.system === system && standard.number === number,
-    ),
-  );
-}
 
 function matchesStandard(hex, standard) {
   const lab = convertHexToLab(hex);

@@ -1,4 +1,5 @@
-import { findColorConflict, findNamedStandards } from './auditColor';
+import { findNamedStandards } from '../../src/utils/standards/findNamedStandards';
+import { findColorConflict } from './auditColor';
 import { indexSources } from './indexSources';
 
 function findRemovedIds({ previousPaints }, paintsById) {

@@ -1,5 +1,10 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { SEARCHABLE_PAINT_TYPES } from '../utils/search/selectPaintPool';
+import { FREE_LIMITS } from '../utils/records/limits';
+import {
+  DEFAULT_POOL_OPTIONS,
+  SEARCHABLE_PAINT_TYPES,
+} from '../utils/search/selectPaintPool';
+import { selectIsPremium } from './purchaseSlice';
 
 export const TARGET_KINDS = ['paint', 'hex', 'image', 'standard'];
 export const RECIPE_PAINT_COUNTS = [2, 3, 4];
@@ -14,9 +19,7 @@ export const searchOptionsSlice = createSlice({
     imageHex: null,
     standardId: null,
     maxPaintCount: 3,
-    paintTypes: ['acrylic', 'lacquer', 'enamel'],
-    makers: [],
-    isOwnedOnly: false,
+    ...DEFAULT_POOL_OPTIONS,
   },
   reducers: {
     setTargetKind(state, { payload: targetKind }) {
@@ -36,6 +39,14 @@ export const { setTargetKind, setImageTarget, changeSearchOptions } =
   searchOptionsSlice.actions;
 
 export const selectSearchOptions = state => state.searchOptions;
+
+/** The chosen paint count, capped for a free user. */
+export function selectMaxPaintCount(state) {
+  const { maxPaintCount } = state.searchOptions;
+  return selectIsPremium(state)
+    ? maxPaintCount
+    : Math.min(maxPaintCount, FREE_LIMITS.recipePaintCount);
+}
 
 const isString = value => typeof value === 'string';
 const isOptionalString = value => value === null || isString(value);

@@ -6,6 +6,12 @@ export const SEARCHABLE_PAINT_TYPES = [
   'primer',
 ];
 
+export const DEFAULT_POOL_OPTIONS = {
+  paintTypes: ['acrylic', 'lacquer', 'enamel'],
+  makers: [],
+  isOwnedOnly: false,
+};
+
 /**
  * Selects the paints that a recipe may use.
  * @param {object[]} paints Catalog and user paints.

@@ -1,0 +1,51 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { usePaywall } from '../../hooks/usePaywall';
+import { selectIsPremium } from '../../redux/purchaseSlice';
+import {
+  RECIPE_PAINT_COUNTS,
+  selectMaxPaintCount,
+} from '../../redux/searchOptionsSlice';
+import { FREE_LIMITS } from '../../utils/records/limits';
+import { ListRow } from '../common/ListRow';
+import { SegmentedControl } from '../common/SegmentedControl';
+
+export function PaintCountRow({ onChange }) {
+  const { t } = useTranslation();
+  const { openPaywall } = usePaywall();
+  const isPremium = useSelector(selectIsPremium);
+  const maxPaintCount = useSelector(selectMaxPaintCount);
+  const isLocked = count => !isPremium && count > FREE_LIMITS.recipePaintCount;
+
+  async function selectCount(count) {
+    if (!isLocked(count) || (await openPaywall('recipePaintCount'))) {
+      onChange(count);
+    }
+  }
+
+  const options = RECIPE_PAINT_COUNTS.map(count => ({
+    value: count,
+    label: String(count),
+    icon: isLocked(count) ? Lock : undefined,
+    accessibilityLabel: t(
+      isLocked(count) ? 'search.upToPremium' : 'search.upTo',
+      { count },
+    ),
+  }));
+
+  return (
+    <ListRow
+      label={t('search.paintCount')}
+      description={t('search.upTo', { count: maxPaintCount })}
+      trailing={
+        <SegmentedControl
+          label={t('search.paintCount')}
+          options={options}
+          value={maxPaintCount}
+          onChange={selectCount}
+        />
+      }
+    />
+  );
+}
