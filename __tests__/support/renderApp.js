@@ -16,6 +16,7 @@ export { advanceTime };
  * @param {string[]} [options.failures] Failure names. The returned Set can be changed later.
  * @param {string} [options.tab] The label of the tab to open.
  * @param {object} [options.services] Replacements for individual services.
+ * @param {Function} [options.wrapper] A component to render around the app, such as a Profiler.
  */
 export async function renderApp({
   state = {},
@@ -25,6 +26,7 @@ export async function renderApp({
   languageTags = ['en-US'],
   tab,
   services: serviceOverrides,
+  wrapper,
 } = {}) {
   const userActions = setUpUserActions();
   const failures = new Set(failureNames);
@@ -37,7 +39,7 @@ export async function renderApp({
   };
 
   async function launchApp() {
-    render(<App services={services} />);
+    render(<App services={services} />, { wrapper });
     await advanceTime(0);
   }
 
