@@ -1,6 +1,6 @@
 import appJson from '../../app.json';
 import { listNativeLibraries } from '../../scripts/release/listNativeLibraries';
-import { LANGUAGES } from '../../src/utils/records/schemas';
+import { LANGUAGES } from '../../src/utils/i18n/languages';
 import {
   findFiles,
   readText,

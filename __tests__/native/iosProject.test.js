@@ -3,7 +3,7 @@ import path from 'node:path';
 import appJson from '../../app.json';
 import packageJson from '../../package.json';
 import { listNativeLibraries } from '../../scripts/release/listNativeLibraries';
-import { LANGUAGES } from '../../src/utils/records/schemas';
+import { LANGUAGES } from '../../src/utils/i18n/languages';
 import {
   findFiles,
   readPlist,

@@ -1,11 +1,8 @@
 import fc from 'fast-check';
 import { FINISHES, SOLVENTS } from '../../src/utils/catalog/paintAttributes';
 import { isName } from '../../src/utils/records/fieldRules';
-import {
-  LANGUAGES,
-  SHOPPING_SOURCES,
-  THEMES,
-} from '../../src/utils/records/schemas';
+import { SHOPPING_SOURCES, THEMES } from '../../src/utils/records/schemas';
+import { LANGUAGES } from '../../src/utils/i18n/languages';
 
 const createRecord = fields => fc.record(fields, { noNullPrototype: true });
 const createList = (fields, selector, maxLength) =>

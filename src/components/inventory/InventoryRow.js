@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useCatalog } from '../../hooks/useCatalog';
 import { usePaintLabels } from '../../hooks/usePaintLabels';
@@ -14,6 +14,8 @@ import { Stepper } from '../common/Stepper';
 import { SwipeToDelete } from '../common/SwipeToDelete';
 
 const SWATCH_SIZE = 44;
+// Above this text size the name needs the whole width, and the stepper moves below it.
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 // The badge overlays the swatch. Beside the name it would rewrap the row and move the stepper.
 function OutBadge() {
@@ -38,6 +40,17 @@ export const InventoryRow = memo(function InventoryRow({
   const paint = useCatalog().getPaint(catalogId);
   const title = usePaintLabels().getTitle(paint);
   const quantity = useSelector(state => selectOwnedQuantity(state, catalogId));
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+
+  const stepper = (
+    <Stepper
+      label={t('inventory.quantityLabel', { paint: title })}
+      value={quantity}
+      min={0}
+      max={MAX_QUANTITY}
+      onStep={delta => onStep({ catalogId, title }, delta)}
+    />
+  );
 
   return (
     <CardItem isFirst={isFirst} isLast={isLast}>
@@ -46,22 +59,17 @@ export const InventoryRow = memo(function InventoryRow({
         onDelete={() => onDelete({ catalogId, title })}
       >
         {deleteActionProps => (
-          <PaintRow
-            paint={paint}
-            subtitle={paint ? undefined : catalogId}
-            value={quantity === 0 && <OutBadge />}
-            onPress={() => onOpen(catalogId)}
-            trailing={
-              <Stepper
-                label={t('inventory.quantityLabel', { paint: title })}
-                value={quantity}
-                min={0}
-                max={MAX_QUANTITY}
-                onStep={delta => onStep({ catalogId, title }, delta)}
-              />
-            }
-            {...deleteActionProps}
-          />
+          <>
+            <PaintRow
+              paint={paint}
+              subtitle={paint ? undefined : catalogId}
+              value={quantity === 0 && <OutBadge />}
+              onPress={() => onOpen(catalogId)}
+              trailing={!isStacked && stepper}
+              {...deleteActionProps}
+            />
+            {isStacked && <View style={styles.stepperLine}>{stepper}</View>}
+          </>
         )}
       </SwipeToDelete>
     </CardItem>
@@ -77,5 +85,11 @@ const styles = StyleSheet.create({
     width: SWATCH_SIZE + 2 * SPACING.md,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingTop: SPACING.xxl,
+  },
+  stepperLine: {
+    alignItems: 'flex-end',
+    paddingHorizontal: SPACING.md,
+    paddingBottom: SPACING.sm,
   },
 });

@@ -1,6 +1,7 @@
 // The rules for stored data, shared by launch, every write and backup import.
 // Each field maps to a predicate on its canonical value: HEX in upper case, timestamps in UTC.
 import { FINISHES, SOLVENTS } from '../catalog/paintAttributes';
+import { LANGUAGES } from '../i18n/languages';
 import {
   allowNull,
   isBarcode,
@@ -18,7 +19,6 @@ import {
 } from './fieldRules';
 import { MAX_DROP_ML, MAX_QUANTITY, MIN_DROP_ML } from './limits';
 
-export const LANGUAGES = ['ja', 'en', 'ko', 'zh-Hans', 'zh-Hant'];
 export const THEMES = ['system', 'light', 'dark'];
 export const SHOPPING_SOURCES = ['manual', 'mix', 'search'];
 export const USER_PAINT_ID_PREFIX = 'user/';
