@@ -13,5 +13,8 @@ export const COLOR_FAMILY_HEXES = {
   clear: '#CFE8EE',
 };
 
+/** Of the outline that separates white and black shapes from their card. */
+export const OUTLINE_OPACITY = 0.45;
+
 /** Opacities of the text color for slices without a color of their own, largest slice first. */
 export const NEUTRAL_SLICE_OPACITIES = [1, 0.72, 0.52, 0.35, 0.2, 0.08];

@@ -46,8 +46,8 @@ export function CustomColorRow({ color }) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: SPACING.md, padding: SPACING.md, paddingBottom: SPACING.lg },
+  row: { gap: SPACING.sm, padding: SPACING.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   labels: { flex: 1, gap: 2 },
-  ingredients: { gap: 6 },
+  ingredients: { gap: 2 },
 });

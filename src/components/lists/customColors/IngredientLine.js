@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -7,6 +8,7 @@ import { selectOwnedPaintIds } from '../../../redux/ownedPaintsSlice';
 import { getBrandLabel } from '../../../utils/catalog/paintLabels';
 import { SPACING } from '../../../utils/theme';
 import { AppText } from '../../common/AppText';
+import { Icon } from '../../common/Icon';
 import { OwnershipBadge } from '../../common/OwnershipBadge';
 import { Swatch } from '../../common/Swatch';
 
@@ -31,13 +33,24 @@ export function IngredientLine({ catalogId, percent }) {
           {paint && getBrandLabel(paint)}
         </AppText>
       </AppText>
-      <OwnershipBadge isOwned={isOwned} />
+      {isOwned ? (
+        <View role="img" aria-label={t('paint.owned')}>
+          <Icon icon={Check} size={16} color="success" />
+        </View>
+      ) : (
+        <OwnershipBadge isOwned={false} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  percent: { minWidth: 32, textAlign: 'right' },
-  title: { flex: 1, marginLeft: SPACING.sm },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 24,
+  },
+  percent: { minWidth: 30, textAlign: 'right' },
+  title: { flex: 1 },
 });

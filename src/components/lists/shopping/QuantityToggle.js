@@ -26,7 +26,7 @@ export function QuantityToggle({ paintTitle, quantity, isExpanded, onPress }) {
         </AppText>
         <Icon
           icon={isExpanded ? ChevronUp : ChevronDown}
-          size={14}
+          size={12}
           color="textSecondary"
         />
       </View>
@@ -35,14 +35,18 @@ export function QuantityToggle({ paintTitle, quantity, isExpanded, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  toggle: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  toggle: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
     minHeight: 32,
-    paddingLeft: 10,
-    paddingRight: SPACING.sm,
+    paddingLeft: SPACING.sm,
+    paddingRight: 6,
     borderRadius: RADIUS.pill,
   },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useCatalog } from '../../../hooks/useCatalog';
 import { useOpenPaintDetail } from '../../../hooks/useOpenPaintDetail';
@@ -65,8 +65,9 @@ export function ShoppingRow({ catalogId, expandedItemId, onExpand }) {
   return (
     <SwipeToDelete itemId={item.id} onDelete={() => deleteItem(catalogId)}>
       {deleteActionProps => (
-        <>
+        <View style={styles.row}>
           <PaintRow
+            isCompact
             paint={paint}
             badge={
               <>
@@ -97,13 +98,14 @@ export function ShoppingRow({ catalogId, expandedItemId, onExpand }) {
           {isExpanded && (
             <ShoppingRowControls item={item} paintTitle={paintTitle} />
           )}
-        </>
+        </View>
       )}
     </SwipeToDelete>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { paddingVertical: 6 },
   // The negative margins extend the touch target over the row's padding and gap.
   checkbox: {
     alignSelf: 'stretch',

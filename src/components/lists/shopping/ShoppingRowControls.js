@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useShoppingActions } from '../../../hooks/useShoppingActions';
 import { MAX_QUANTITY } from '../../../utils/records/limits';
 import { SPACING } from '../../../utils/theme';
@@ -16,7 +17,7 @@ export function ShoppingRowControls({
   const { changeQuantity, deleteItem, markBought } = useShoppingActions();
 
   return (
-    <View style={styles.controls}>
+    <Animated.View entering={FadeIn} style={styles.controls}>
       <IconButton
         icon={Trash}
         label={t('shopping.delete', { paint: paintTitle })}
@@ -37,7 +38,7 @@ export function ShoppingRowControls({
         max={MAX_QUANTITY}
         onStep={delta => changeQuantity(catalogId, delta)}
       />
-    </View>
+    </Animated.View>
   );
 }
 
@@ -47,7 +48,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
-    paddingBottom: SPACING.md,
+    paddingVertical: 6,
   },
   boughtButton: { flex: 1, paddingHorizontal: SPACING.sm },
 });

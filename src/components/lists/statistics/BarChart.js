@@ -4,6 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { useTheme } from '../../../hooks/useTheme';
 import { limitEntries } from '../../../utils/statistics/limitEntries';
 import { SPACING } from '../../../utils/theme';
+import { OUTLINE_OPACITY } from '../chartColors';
 import { EntryLabel } from './EntryLabel';
 
 const BAR_HEIGHT = 8;
@@ -23,7 +24,8 @@ function Bar({ percent, hex }) {
         {...shape}
         width={`${percent}%`}
         fill={hex ?? colors.text}
-        stroke={colors.border}
+        stroke={colors.outline}
+        strokeOpacity={OUTLINE_OPACITY}
       />
     </Svg>
   );

@@ -5,6 +5,7 @@ import {
   DONUT_SIZE,
   getSlicePath,
 } from '../../../utils/statistics/donutGeometry';
+import { OUTLINE_OPACITY } from '../chartColors';
 
 /** Draws `slices` (`[{count, fill, fillOpacity?}]`). Decorative: a legend gives the values. */
 export function Donut({ slices, size }) {
@@ -24,7 +25,8 @@ export function Donut({ slices, size }) {
           d={getSlicePath(angles[index])}
           fill={fill}
           fillOpacity={fillOpacity}
-          stroke={colors.border}
+          stroke={colors.outline}
+          strokeOpacity={OUTLINE_OPACITY}
           strokeWidth={0.8}
         />
       ))}

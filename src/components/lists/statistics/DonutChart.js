@@ -4,7 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { useTheme } from '../../../hooks/useTheme';
 import { limitEntries } from '../../../utils/statistics/limitEntries';
 import { SPACING } from '../../../utils/theme';
-import { NEUTRAL_SLICE_OPACITIES } from '../chartColors';
+import { NEUTRAL_SLICE_OPACITIES, OUTLINE_OPACITY } from '../chartColors';
 import { Donut } from './Donut';
 import { EntryLabel } from './EntryLabel';
 
@@ -23,7 +23,8 @@ function LegendMarker({ slice: { fill, fillOpacity } }) {
         rx={4}
         fill={fill}
         fillOpacity={fillOpacity}
-        stroke={colors.border}
+        stroke={colors.outline}
+        strokeOpacity={OUTLINE_OPACITY}
       />
     </Svg>
   );
