@@ -31,8 +31,13 @@ export function PaintRow({
         {...contentProps}
       >
         <Swatch paint={paint} size={isCompact ? 36 : 44} />
-        <PaintLabel paint={paint} subtitle={subtitle} badge={badge} />
-        {value}
+        <PaintLabel paint={paint} subtitle={subtitle} badge={!value && badge} />
+        {Boolean(value) && (
+          <View style={styles.value}>
+            {value}
+            {badge}
+          </View>
+        )}
       </Content>
       {trailing}
     </View>
@@ -53,5 +58,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
+  value: { alignItems: 'flex-end', gap: 2 },
   compactContent: { paddingVertical: 6 },
 });

@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { usePaywall } from '../../hooks/usePaywall';
 import { selectIsPremium } from '../../redux/purchaseSlice';
@@ -8,6 +9,7 @@ import {
   selectMaxPaintCount,
 } from '../../redux/searchOptionsSlice';
 import { FREE_LIMITS } from '../../utils/records/limits';
+import { SPACING } from '../../utils/theme';
 import { ListRow } from '../common/ListRow';
 import { SegmentedControl } from '../common/SegmentedControl';
 
@@ -36,6 +38,7 @@ export function PaintCountRow({ onChange }) {
 
   return (
     <ListRow
+      style={styles.row}
       label={t('search.paintCount')}
       description={t('search.upTo', { count: maxPaintCount })}
       trailing={
@@ -49,3 +52,7 @@ export function PaintCountRow({ onChange }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.sm },
+});

@@ -59,7 +59,7 @@ export function RecipeCard({ recipe, targetHex, onSave }) {
             isCompact
             badge={<OwnershipBadge isOwned={ownedPaintIds.has(catalogId)} />}
             value={
-              <AppText variant="heading" isTabular style={styles.percent}>
+              <AppText variant="heading" isTabular>
                 {t('common.percent', { percent })}
               </AppText>
             }
@@ -98,7 +98,6 @@ export function RecipeCard({ recipe, targetHex, onSave }) {
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm, padding: SPACING.md, paddingBottom: SPACING.sm },
   footer: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
-  percent: { minWidth: 42, textAlign: 'right' },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   mainAction: { flex: 1 },
 });
