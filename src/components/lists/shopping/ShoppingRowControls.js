@@ -45,10 +45,11 @@ export function ShoppingRowControls({
 const styles = StyleSheet.create({
   controls: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
   },
-  boughtButton: { flex: 1, paddingHorizontal: SPACING.sm },
+  boughtButton: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 });

@@ -14,7 +14,7 @@ const MIN_LEGEND_WIDTH = 136;
 function LegendMarker({ slice: { fill, fillOpacity } }) {
   const { colors } = useTheme();
   return (
-    <Svg width={13} height={13}>
+    <Svg width={13} height={13} style={styles.marker}>
       <Rect
         x={0.5}
         y={0.5}
@@ -76,5 +76,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xl,
     rowGap: SPACING.lg,
   },
+  marker: { flexShrink: 0 },
   legend: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
 });
