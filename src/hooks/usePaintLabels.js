@@ -26,7 +26,9 @@ export function usePaintLabels() {
       const kind = paint.solvent
         ? t(`paint.solvent.${paint.solvent}`)
         : t(`paint.category.${paint.category}`);
-      return [getBrandLabel(paint), kind].filter(Boolean).join(' · ');
+      // Acrysion is both a brand and a solvent.
+      const labels = new Set([getBrandLabel(paint), kind]);
+      return Array.from(labels).filter(Boolean).join(' · ');
     }
 
     return { getName, getTitle, getSubtitle };

@@ -63,7 +63,6 @@ export function useUserPaintForm({ userPaintId, barcode, query }) {
     draft,
     hex: fields.hex,
     errors,
-    isValid,
     hasSubmitted,
     isSaving,
     changeDraft: changes => setDraft(current => ({ ...current, ...changes })),

@@ -71,6 +71,10 @@ describe('words', () => {
     expect(searchIds(queryB).slice(0, 3)).toEqual(bestIds);
   });
 
+  test('prefers a standard whose number is still being typed to a code', () => {
+    expect(catalog.searchPaints('rlm 7')[0].names.en).toMatch(/RLM 7\d/);
+  });
+
   test('matches words in any order', () => {
     expect(searchIds('black tamiya flat').sort()).toEqual(
       searchIds('tamiya flat black').sort(),

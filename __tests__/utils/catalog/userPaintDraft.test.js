@@ -39,3 +39,9 @@ test.each([
     isValid: false,
   });
 });
+
+test('spells a known maker as the catalog does', () => {
+  expect(
+    parseUserPaintDraft({ ...draft, maker: 'ｔａｍｉｙａ ' }).fields.maker,
+  ).toBe('Tamiya');
+});

@@ -13,7 +13,10 @@ function HeroButton({ label, icon, onPress }) {
     <Touchable
       aria-label={label}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: colors.surface }]}
+      style={[
+        styles.button,
+        { backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
     >
       {icon && <Icon icon={icon} size={17} />}
       <AppText variant="bodyStrong">{label}</AppText>
@@ -85,5 +88,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.pill,
+    borderWidth: StyleSheet.hairlineWidth,
   },
 });

@@ -6,6 +6,7 @@ import { TextField } from '../common/TextField';
 
 /** A HEX or RGB field with a live swatch. A half-typed color is no error until the field is left. */
 export function PaintColorField({
+  ref,
   draft,
   hex,
   error,
@@ -22,6 +23,7 @@ export function PaintColorField({
 
   return (
     <TextField
+      ref={ref}
       label={t('userPaint.color')}
       hint={t('userPaint.colorHint')}
       error={isErrorShown && t(errorKey)}

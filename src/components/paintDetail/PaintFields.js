@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../utils/theme';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
@@ -18,16 +19,19 @@ export function PaintFields({ paint }) {
       paint[name] && t(`paint.${name}.${paint[name]}`),
     ]),
     ['barcodes', paint.barcodes.join('\n')],
-  ].filter(([, value]) => Boolean(value));
+  ]
+    .filter(([, value]) => Boolean(value))
+    .map(([name, value]) => ({ label: t(`paintDetail.field.${name}`), value }));
 
   return (
     <Section title={t('paintDetail.details')}>
       <Card>
-        {rows.map(([name, value]) => (
+        {rows.map(({ label, value }) => (
           <ListRow
-            key={name}
+            key={label}
             accessible
-            label={t(`paintDetail.field.${name}`)}
+            aria-label={t('common.labelledValue', { label, value })}
+            label={label}
             value={value}
             style={styles.row}
           />
@@ -38,5 +42,5 @@ export function PaintFields({ paint }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 46 },
+  row: { minHeight: 46, paddingVertical: SPACING.sm },
 });

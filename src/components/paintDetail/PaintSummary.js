@@ -1,3 +1,5 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Pipette from 'lucide-react-native/icons/pipette';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +9,7 @@ import { FONTS, SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { HeroSwatch } from '../common/HeroSwatch';
+import { Icon } from '../common/Icon';
 
 /** The swatch, name and main traits of a paint. */
 export function PaintSummary({ paint }) {
@@ -15,10 +18,10 @@ export function PaintSummary({ paint }) {
   const openResults = useOpenResults();
   const { id, hex, code, maker, range, solvent, finish, colorFamily } = paint;
 
-  const noColorCaption =
-    colorFamily === 'clear'
-      ? t('paintDetail.colorless')
-      : t('paintDetail.colorUnknown');
+  const isColorless = !hex && colorFamily === 'clear';
+  const missingColor = isColorless
+    ? { icon: FlaskConical, caption: t('paintDetail.colorless') }
+    : { icon: CircleQuestionMark, caption: t('paintDetail.colorUnknown') };
   const recipeAction = hex && {
     label: t('paintDetail.findRecipe'),
     icon: Pipette,
@@ -29,19 +32,26 @@ export function PaintSummary({ paint }) {
     paint.isUserPaint ? t('paintDetail.yourPaint') : range,
   ];
   const traits = new Set([
+    paint.category !== 'bottleColor' && t(`paint.category.${paint.category}`),
     solvent && t(`paint.solvent.${solvent}`),
     finish && t(`paint.finish.${finish}`),
-    t(`paint.colorFamily.${colorFamily}`),
+    !isColorless && t(`paint.colorFamily.${colorFamily}`),
   ]);
 
   return (
     <>
       <HeroSwatch
         paint={paint}
-        caption={hex ?? noColorCaption}
+        caption={hex ?? missingColor.caption}
         action={recipeAction}
-        minHeight={hex ? undefined : 96}
-      />
+        minHeight={hex ? undefined : 112}
+      >
+        {!hex && (
+          <View style={styles.icon}>
+            <Icon icon={missingColor.icon} size={32} color="textSecondary" />
+          </View>
+        )}
+      </HeroSwatch>
       <View style={styles.texts}>
         <AppText
           role="heading"
@@ -72,6 +82,7 @@ export function PaintSummary({ paint }) {
 }
 
 const styles = StyleSheet.create({
+  icon: { marginBottom: SPACING.sm },
   texts: { gap: 2, paddingHorizontal: SPACING.xs },
   title: { fontSize: 26, lineHeight: 32 },
   name: { fontFamily: FONTS.regular },

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUserPaintForm } from '../../hooks/useUserPaintForm';
 import { FINISHES, SOLVENTS } from '../../utils/catalog/paintAttributes';
@@ -9,6 +10,8 @@ import { TextField } from '../common/TextField';
 import { AttributeChoice } from './AttributeChoice';
 import { PaintColorField } from './PaintColorField';
 
+const INPUT_ORDER = ['name', 'color', 'maker', 'code'];
+
 /** Route params: `userPaintId` to edit; `barcode` and the picker's `query` to create. */
 export function UserPaintFormScreen({ route }) {
   const { t } = useTranslation();
@@ -17,10 +20,23 @@ export function UserPaintFormScreen({ route }) {
   const form = useUserPaintForm(params);
   const { draft, errors, hasSubmitted, changeDraft } = form;
 
+  const inputsRef = useRef({});
+
+  const registerInput = name => input => {
+    inputsRef.current[name] = input;
+  };
+
+  function submitForm() {
+    // Focusing scrolls an error into view.
+    inputsRef.current[INPUT_ORDER.find(name => errors[name])]?.focus();
+    form.submitForm();
+  }
+
   function getTextFieldProps(name) {
     const error = errors[name];
     const isErrorShown = error && (hasSubmitted || error !== 'empty');
     return {
+      ref: registerInput(name),
       label: t(`userPaint.${name}`),
       value: draft[name],
       error:
@@ -40,9 +56,9 @@ export function UserPaintFormScreen({ route }) {
       footer={
         <Button
           label={userPaintId ? t('common.save') : t('userPaint.create')}
-          disabled={hasSubmitted && !form.isValid}
+
           isBusy={form.isSaving}
-          onPress={form.submitForm}
+          onPress={submitForm}
         />
       }
     >
@@ -51,6 +67,7 @@ export function UserPaintFormScreen({ route }) {
       )}
       <TextField {...getTextFieldProps('name')} autoCapitalize="words" />
       <PaintColorField
+        ref={registerInput('color')}
         draft={draft}
         hex={form.hex}
         error={errors.color}

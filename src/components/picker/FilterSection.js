@@ -3,6 +3,8 @@ import { toggleFilterValue } from '../../utils/catalog/paintFilters';
 import { Chip } from '../common/Chip';
 import { ChipGroup } from '../common/ChipGroup';
 import { Section } from '../common/Section';
+import { Swatch } from '../common/Swatch';
+import { COLOR_FAMILY_HEXES } from '../lists/chartColors';
 
 /** One checkbox chip for each of `values` in the list `filters[filterName]`. */
 export function FilterSection({
@@ -24,6 +26,11 @@ export function FilterSection({
           <Chip
             key={value}
             role="checkbox"
+            leading={
+              filterName === 'colorFamilies' && (
+                <Swatch hex={COLOR_FAMILY_HEXES[value]} size={16} />
+              )
+            }
             label={getValueLabel(filterName, value)}
             isSelected={filters[filterName].includes(value)}
             onPress={() =>

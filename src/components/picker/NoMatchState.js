@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -31,7 +30,7 @@ export function NoMatchState({
         )}
         <Button
           label={t('picker.createPaint')}
-          icon={Plus}
+
           variant={isFiltered ? 'secondary' : 'primary'}
           onPress={onCreatePaint}
         />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePaintLabels } from '../../hooks/usePaintLabels';
 import { SPACING } from '../../utils/theme';
+import { AppText } from '../common/AppText';
 import { CardItem } from '../common/CardItem';
 import { CheckMark } from '../common/CheckMark';
 import { IconButton } from '../common/IconButton';
@@ -22,8 +23,19 @@ export const PickerRow = memo(function PickerRow({
   onOpenDetail,
 }) {
   const { t } = useTranslation();
-  const { getTitle } = usePaintLabels();
+  const { getTitle, getSubtitle } = usePaintLabels();
   const isCheckbox = isChecked !== undefined;
+
+  const description = isExcluded
+    ? t('picker.alreadyChosen')
+    : getSubtitle(paint);
+  // Beside a checkbox, a badge would leave too little room for the name.
+  const ownedLabel = isOwned && isCheckbox && (
+    <AppText variant="captionStrong" color="success">
+      {t('paint.owned')}
+      {' · '}
+    </AppText>
+  );
 
   return (
     <CardItem isFirst={isFirst} isLast={isLast}>
@@ -32,8 +44,13 @@ export const PickerRow = memo(function PickerRow({
         role={isCheckbox ? 'checkbox' : 'button'}
         aria-checked={isChecked}
         disabled={isExcluded}
-        subtitle={isExcluded ? t('picker.alreadyChosen') : undefined}
-        badge={isOwned && <OwnershipBadge isOwned />}
+        subtitle={
+          <>
+            {ownedLabel}
+            {description}
+          </>
+        }
+        badge={isOwned && !isCheckbox && <OwnershipBadge isOwned />}
         value={isCheckbox && <CheckMark isChecked={isChecked} />}
         trailing={
           <IconButton

@@ -1,3 +1,5 @@
+import { normalizeInput } from '../input/normalizeInput';
+
 /** Makers in listing order, each with the other names by which modelers know it. */
 export const MAKER_ALIASES = new Map([
   [
@@ -24,6 +26,12 @@ export const MAKER_ALIASES = new Map([
 ]);
 
 const MAKERS = Array.from(MAKER_ALIASES.keys());
+
+/** Returns the catalog's spelling of a typed maker, so that "tamiya" joins Tamiya in filters. */
+export function normalizeMaker(text) {
+  const typedName = normalizeInput(text).toLowerCase();
+  return MAKERS.find(maker => maker.toLowerCase() === typedName) ?? text.trim();
+}
 
 function getMakerRank(maker) {
   return MAKER_ALIASES.has(maker) ? MAKERS.indexOf(maker) : MAKERS.length;

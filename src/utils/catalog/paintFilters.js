@@ -1,3 +1,5 @@
+import { toggleValue } from '../collections/toggleValue';
+
 /** An empty list allows every value. `ranges` holds the keys that getRangeKey returns. */
 export const EMPTY_FILTERS = {
   makers: [],
@@ -51,9 +53,9 @@ export function setFilterValues(filters, filterName, values) {
 }
 
 export function toggleFilterValue(filters, filterName, value) {
-  const values = filters[filterName];
-  const nextValues = values.includes(value)
-    ? values.filter(otherValue => otherValue !== value)
-    : [...values, value];
-  return setFilterValues(filters, filterName, nextValues);
+  return setFilterValues(
+    filters,
+    filterName,
+    toggleValue(filters[filterName], value),
+  );
 }

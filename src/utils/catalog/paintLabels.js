@@ -32,7 +32,7 @@ export function getBrandLabel({ maker, range }) {
     return maker;
   }
   if (maker === MAKER_KNOWN_BY_RANGE) {
-    return range;
+    return range.replace(' Hobby Color', '');
   }
   return `${SHORT_MAKER_NAMES.get(maker) ?? maker} ${range}`;
 }

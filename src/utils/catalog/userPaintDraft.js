@@ -1,6 +1,7 @@
 import { parseColorInput } from '../color/parseColorInput';
 import { validateName } from '../input/validateName';
 import { MAX_NAME_LENGTH } from '../records/limits';
+import { normalizeMaker } from './makers';
 
 const CODE_PATTERN = /^\S*[\d０-９]\S*$/;
 
@@ -42,7 +43,7 @@ export function parseUserPaintDraft(draft) {
   };
   return {
     fields: {
-      maker: maker.trim(),
+      maker: normalizeMaker(maker),
       code: code.trim(),
       name: name.trim(),
       hex,

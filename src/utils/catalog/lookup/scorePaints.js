@@ -37,12 +37,19 @@ function listPhrases(words, wordIndex) {
 
 function scoreWord({ sortedPaints, fields }, word, phrases) {
   const scores = new Uint8Array(sortedPaints.length);
+  // "rlm 7" is on its way to RLM 76, but "red d" is not on its way to "reddish".
+  const numberedPhrases = phrases.filter(phrase => /\d/.test(phrase));
   FIELD_SCORES.forEach(({ field, exactScore, partialScore }) => {
     const { findExactMatches, findPartialMatches } = fields[field];
     // Without spaces, a substring is the equivalent of a whole word.
     const substringScore = isUnspacedScript(word) ? exactScore : partialScore;
     raiseScores(scores, findPartialMatches(word), substringScore);
     raiseScores(scores, findExactMatches(word), exactScore);
+    raiseScores(
+      scores,
+      numberedPhrases.flatMap(findPartialMatches),
+      partialScore * PHRASE_SCORE_FACTOR,
+    );
     raiseScores(
       scores,
       phrases.flatMap(findExactMatches),

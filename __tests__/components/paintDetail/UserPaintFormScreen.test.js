@@ -1,0 +1,113 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  createOwnedPaint,
+  createUserPaintRecord,
+} from '../../../dev/sampleData/createRecords';
+import { renderApp } from '../../support/renderApp';
+
+function fillField(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+async function openNewPaintForm() {
+  const app = await renderApp({ tab: 'My Paints' });
+  await app.press('Add paints');
+  fillField('Code or name', 'ALC-101');
+  await app.press('Create a paint outside the catalog');
+  return app;
+}
+
+async function openUserPaint() {
+  const userPaint = createUserPaintRecord({ name: 'Decanted grey' });
+  const app = await renderApp({
+    tab: 'My Paints',
+    state: {
+      userPaints: [userPaint],
+      ownedPaints: [createOwnedPaint(userPaint.id)],
+    },
+  });
+  await app.press(/^Decanted grey/);
+  return app;
+}
+
+test('creates an owned paint from the query that found nothing', async () => {
+  const { press, readStoredState } = await openNewPaintForm();
+
+  fillField('Name', ' Aluminum ');
+  fillField('Color', 'c0c2c4');
+  await press('Lacquer', 'radio');
+  await press('Metallic', 'radio');
+  await press('Add to My Paints');
+
+  const { userPaints, ownedPaints } = await readStoredState();
+  expect(userPaints).toMatchObject([
+    {
+      code: 'ALC-101',
+      name: 'Aluminum',
+      hex: '#C0C2C4',
+      solvent: 'lacquer',
+      finish: 'metallic',
+    },
+  ]);
+  expect(ownedPaints).toMatchObject([
+    { catalogId: userPaints[0].id, quantity: 1 },
+  ]);
+  expect(
+    screen.getByRole('checkbox', { name: /^ALC-101 Aluminum/ }),
+  ).toBeOnTheScreen();
+});
+
+test('shows inline errors and saves nothing for invalid input', async () => {
+  const { press, readStoredState } = await openNewPaintForm();
+
+  fillField('Color', '12GG00');
+  await press('Add to My Paints');
+
+  expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
+  expect(screen.getByText(/^HEX is 6 characters/)).toBeOnTheScreen();
+  expect((await readStoredState()).userPaints).toEqual([]);
+});
+
+test('keeps typed text when the user declines to discard it', async () => {
+  const { press } = await openNewPaintForm();
+  fillField('Name', 'Aluminum');
+
+  await press('Close');
+  await press('Keep editing');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Aluminum');
+});
+
+test('closes when the user confirms discarding', async () => {
+  const { press } = await openNewPaintForm();
+  fillField('Name', 'Aluminum');
+
+  await press('Close');
+  await press('Discard');
+
+  expect(screen.getByText('No paint matches')).toBeOnTheScreen();
+});
+
+test('shows an edit in Paint Detail', async () => {
+  const { press } = await openUserPaint();
+  await press('Edit paint');
+
+  fillField('Name', 'Primer grey');
+  await press('Save');
+
+  expect(
+    screen.getByRole('heading', { name: 'Primer grey' }),
+  ).toBeOnTheScreen();
+});
+
+test('deletes a user paint after confirmation', async () => {
+  const { press, readStoredState } = await openUserPaint();
+
+  await press('Delete this paint');
+  await press('Delete');
+
+  expect(await readStoredState()).toMatchObject({
+    userPaints: [{ isDeleted: true }],
+    ownedPaints: [],
+  });
+});
