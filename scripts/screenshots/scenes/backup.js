@@ -39,8 +39,8 @@ export const scenes = [
   { name: 'backup-choose', query: 'data=sample', prepare: openImport },
   { name: 'backup-reading', query: 'data=sample', prepare: openFileChooser },
   createFileScene('preview', TEXT_WITH_UNKNOWN_PAINT),
-  createFileScene('replace', BACKUP_TEXT, async ({ page, press, t }) => {
-    await page.getByText(t('backup.replace.description')).click();
+  createFileScene('replace', BACKUP_TEXT, async ({ press, t }) => {
+    await press(t('backup.replace.label'), 'radio');
     await press(t('backup.replace.action'));
   }),
   createFileScene('summary', TEXT_WITH_UNKNOWN_PAINT, ({ press, t }) =>

@@ -36,13 +36,13 @@ export function BackupSummary({ summary }) {
         title={t('backup.imported')}
         message={t(getMessageKey(mergeChanges), { ...mergeChanges })}
       />
-      <RecordCountTable
-        columnLabels={[t('backup.before'), t('backup.now')]}
-        columnCounts={[oldCounts, newCounts]}
-      />
       <SkippedRecordsBanner
         heading={t('backup.didSkip')}
         skippedCounts={skippedCounts}
+      />
+      <RecordCountTable
+        columnLabels={[t('backup.before'), t('backup.now')]}
+        columnCounts={[oldCounts, newCounts]}
       />
     </Screen>
   );

@@ -40,7 +40,7 @@ export function PreferencesSection() {
         <ListRow
           icon={Languages}
           label={t('settings.language')}
-          value={LANGUAGE_NAMES[language] ?? t('settings.deviceLanguage')}
+          value={LANGUAGE_NAMES[language] ?? t('settings.deviceLanguageShort')}
           onPress={() => setEditedSetting('language')}
         />
         <ListRow
