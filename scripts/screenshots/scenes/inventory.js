@@ -51,7 +51,7 @@ export const scenes = [
     await findRow(app.page, 'C3').click({ delay: 800 });
   }),
   createScene('ran-out', 'data=sample', ({ page }) =>
-    findRow(page, 'C3').locator('..').getByRole('button').nth(1).click(),
+    page.locator('[role=button][aria-label*="C3 "]').first().click(),
   ),
   createScene('long-names', 'data=longNames'),
   createScene('long-names-grid', 'data=longNames', showGrid),

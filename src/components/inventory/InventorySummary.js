@@ -7,6 +7,7 @@ import {
 } from '../../redux/ownedPaintsSlice';
 import { selectIsPremium } from '../../redux/purchaseSlice';
 import { FREE_LIMITS } from '../../utils/records/limits';
+import { SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 
 /** Shows `matchCount` or, when it is null, the totals and the free limit. */
@@ -43,5 +44,5 @@ export function InventorySummary({ matchCount }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1 },
+  summary: { flex: 1, paddingVertical: SPACING.xs },
 });
