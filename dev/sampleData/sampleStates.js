@@ -1,4 +1,5 @@
 import paints from '../../assets/catalog.json';
+import { mixSlice } from '../../src/redux/mixSlice';
 import { calculateHexDeltaE, roundDeltaE } from '../../src/utils/color/deltaE';
 import { FREE_LIMITS } from '../../src/utils/records/limits';
 import {
@@ -136,5 +137,14 @@ export const SAMPLE_STATES = {
   limit: createLimitState,
   large: createLargeState,
   longNames: createLongNamesState,
+  unknownMixPaint: () => ({
+    mix: {
+      ...mixSlice.getInitialState(),
+      components: [
+        { catalogId: C5, percent: 70 },
+        { catalogId: 'removed/unknown-paint', percent: 30 },
+      ],
+    },
+  }),
   unreadable: () => ({ ...createSampleState(), shoppingItems: 'truncated' }),
 };

@@ -16,7 +16,10 @@ const BROWSER_LOCALES = {
 };
 
 // Libraries log these under react-native-web only.
-const LIBRARY_WARNINGS = [/props\.pointerEvents is deprecated/];
+const LIBRARY_WARNINGS = [
+  /props\.pointerEvents is deprecated/,
+  /could not find scrollable ref/,
+];
 
 /**
  * Opens the preview in a new browser context, as a phone whose system language is `language`.
