@@ -79,7 +79,10 @@ export const scenes = [
   {
     name: 'picker-no-match',
     query: 'data=sample',
-    prepare: app => searchPicker(app, 'ALC-101'),
+    async prepare(app) {
+      await searchPicker(app, 'ALC-101');
+      await app.waitForText(app.t('picker.noMatchTitle'));
+    },
   },
   {
     name: 'picker-no-match-filtered',

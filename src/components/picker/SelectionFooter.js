@@ -8,9 +8,8 @@ export function SelectionFooter({ request, selectedIds, isSaving, onConfirm }) {
   const { isBulkEntry, limitName, requiredCount } = request;
   const count = selectedIds.size;
   const isComplete = isBulkEntry ? count > 0 : count === requiredCount;
-  const prompt = isBulkEntry
-    ? t('picker.confirmEmpty')
-    : t('picker.requiredCount', { count: requiredCount });
+  // Until something is selected, the list gets the space, which is scarce above a keyboard.
+  const isButtonShown = isComplete || !isBulkEntry;
 
   return (
     <>
@@ -29,12 +28,18 @@ export function SelectionFooter({ request, selectedIds, isSaving, onConfirm }) {
           })}
         </AppText>
       )}
-      <Button
-        label={isComplete ? t('picker.confirm', { count }) : prompt}
-        disabled={!isComplete}
-        isBusy={isSaving}
-        onPress={onConfirm}
-      />
+      {isButtonShown && (
+        <Button
+          label={
+            isComplete
+              ? t('picker.confirm', { count })
+              : t('picker.requiredCount', { count: requiredCount })
+          }
+          disabled={!isComplete}
+          isBusy={isSaving}
+          onPress={onConfirm}
+        />
+      )}
     </>
   );
 }
