@@ -8,8 +8,9 @@ export function SelectionFooter({ request, selectedIds, isSaving, onConfirm }) {
   const { isBulkEntry, limitName, requiredCount } = request;
   const count = selectedIds.size;
   const isComplete = isBulkEntry ? count > 0 : count === requiredCount;
-  // Until something is selected, the list gets the space, which is scarce above a keyboard.
-  const isButtonShown = isComplete || !isBulkEntry;
+  const prompt = isBulkEntry
+    ? t('picker.confirmEmpty')
+    : t('picker.requiredCount', { count: requiredCount });
 
   return (
     <>
@@ -28,18 +29,12 @@ export function SelectionFooter({ request, selectedIds, isSaving, onConfirm }) {
           })}
         </AppText>
       )}
-      {isButtonShown && (
-        <Button
-          label={
-            isComplete
-              ? t('picker.confirm', { count })
-              : t('picker.requiredCount', { count: requiredCount })
-          }
-          disabled={!isComplete}
-          isBusy={isSaving}
-          onPress={onConfirm}
-        />
-      )}
+      <Button
+        label={isComplete ? t('picker.confirm', { count }) : prompt}
+        disabled={!isComplete}
+        isBusy={isSaving}
+        onPress={onConfirm}
+      />
     </>
   );
 }
