@@ -7,7 +7,7 @@ import { SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { Screen } from '../common/Screen';
 import { FlexibleChipFan } from './FlexibleChipFan';
-import { PaywallFooter } from './PaywallFooter';
+import { PaywallActions } from './PaywallActions';
 import { PaywallSuccess } from './PaywallSuccess';
 import { PlanTable } from './PlanTable';
 
@@ -26,7 +26,7 @@ export function PaywallScreen({ route }) {
     : t('paywall.offer');
 
   return (
-    <Screen dismiss="close" footer={<PaywallFooter purchase={purchase} />}>
+    <Screen dismiss="close">
       <FlexibleChipFan maxHeight={160} />
       <View style={styles.introduction}>
         <AppText
@@ -44,6 +44,7 @@ export function PaywallScreen({ route }) {
       <View style={styles.plans}>
         <PlanTable limitName={limitName} />
       </View>
+      <PaywallActions purchase={purchase} />
     </Screen>
   );
 }

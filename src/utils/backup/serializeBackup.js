@@ -1,6 +1,17 @@
 import { COLLECTION_NAMES } from '../records/schemas';
 import { BACKUP_SCHEMA_VERSION, BACKUP_SETTING_NAMES } from './backupFormat';
 
+// Import treats a raw U+FFFD as a decoding error. Hermes leaves a lone surrogate
+// unescaped in JSON, and UTF-8 encoding would turn it into U+FFFD.
+const UNSAFE_CHARACTERS = /[\uD800-\uDFFF\uFFFD]/gu;
+
+function escapeUnsafeCharacters(json) {
+  return json.replace(
+    UNSAFE_CHARACTERS,
+    character => `\\u${character.charCodeAt(0).toString(16)}`,
+  );
+}
+
 function serializeList(records) {
   const lines = records.map(record => `\n    ${JSON.stringify(record)}`);
   return lines.length === 0 ? '[]' : `[${lines.join(',')}\n  ]`;
@@ -15,8 +26,7 @@ export function serializeBackup(records, exportDate) {
     ...COLLECTION_NAMES.map(name => [name, serializeList(records[name])]),
   ];
   const lines = members.map(([name, json]) => `  "${name}": ${json}`);
-  // Import treats an unescaped U+FFFD as a decoding error.
-  return `{\n${lines.join(',\n')}\n}\n`.replace(/\uFFFD/g, '\\ufffd');
+  return escapeUnsafeCharacters(`{\n${lines.join(',\n')}\n}\n`);
 }
 
 /** Names the file after the local calendar date of exportDate. */
