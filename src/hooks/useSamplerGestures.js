@@ -29,16 +29,9 @@ function createGesture({
     scheduleOnRN(onPixelChange, pixel);
   }
 
-  function panImage({ changeX, changeY }) {
-    'worklet';
-    viewport.set(
-      panViewport(viewport.get(), { x: changeX, y: changeY }, layout),
-    );
-  }
-
   // dragOffset runs from the finger to the crosshair. It is null unless the finger moves the crosshair.
   const drag = Gesture.Pan()
-    .maxPointers(1)
+    .averageTouches(true)
     .minDistance(MIN_DRAG_DISTANCE)
     .onBegin(({ x, y }) => {
       const crosshair = convertPixelToPoint(
@@ -51,12 +44,16 @@ function createGesture({
         dragOffset.set({ x: 0, y: 0 });
       }
     })
-    .onChange(event => {
+    .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
+      if (numberOfPointers > 1) {
+        dragOffset.set(null);
+      }
       const offset = dragOffset.get();
       if (offset) {
-        moveCrosshair({ x: event.x + offset.x, y: event.y + offset.y });
+        moveCrosshair({ x: x + offset.x, y: y + offset.y });
       } else {
-        panImage(event);
+        const delta = { x: changeX, y: changeY };
+        viewport.set(panViewport(viewport.get(), delta, layout));
       }
     })
     .onFinalize(() => dragOffset.set(null));
@@ -65,16 +62,9 @@ function createGesture({
     const zoom = { factor: scaleChange, focalPoint: { x: focalX, y: focalY } };
     viewport.set(zoomViewport(viewport.get(), zoom, layout));
   });
-  const twoFingerPan = Gesture.Pan()
-    .minPointers(2)
-    .averageTouches(true)
-    .onChange(panImage);
   const tap = Gesture.Tap().onStart(({ x, y }) => moveCrosshair({ x, y }));
 
-  return Gesture.Exclusive(
-    Gesture.Simultaneous(drag, pinch, twoFingerPan),
-    tap,
-  );
+  return Gesture.Race(Gesture.Simultaneous(drag, pinch), tap);
 }
 
 /**

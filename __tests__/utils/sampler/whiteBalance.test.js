@@ -51,12 +51,15 @@ describe('validateReference', () => {
   test.each([
     ['#E6D2AA', null],
     ['#777777', null],
+    ['#E0B080', null],
+    ['#B4C4E0', null],
     ['#FFFFFF', 'clipped'],
     ['#FEE0B0', 'clipped'],
     ['#1C1A18', 'tooDark'],
     ['#000000', 'tooDark'],
     ['#C03020', 'tooSaturated'],
     ['#808000', 'tooSaturated'],
+    ['#62663D', 'tooSaturated'],
     [null, 'transparent'],
   ])('returns for %s the reason %s', (hex, expectedReason) => {
     expect(validateReference(hex)).toBe(expectedReason);

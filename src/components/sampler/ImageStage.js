@@ -20,7 +20,7 @@ export function ImageStage({ image, ...imageProps }) {
     <View
       testID="sampler-stage"
       onLayout={event => setViewSize(event.nativeEvent.layout)}
-      style={[styles.stage, { backgroundColor: colors.fill }]}
+      style={[styles.stage, { backgroundColor: colors.surface }]}
     >
       {width > 0 && height > 0 && (
         <ZoomableImage

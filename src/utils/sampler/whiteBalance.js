@@ -7,10 +7,22 @@ const MIN_CLIPPED_BYTE = 252;
 const MIN_REFERENCE_BYTE = 50;
 // In linear RGB. Lamplight of about 3,300 K, with no correction by the camera, reaches this.
 const MAX_CHANNEL_RATIO = 5;
+// Light varies mostly between amber and blue. A stronger green or magenta tint is paint.
+const MAX_TINT_RATIO = 1.4;
 
 function convertHexToLinearChannels(hex) {
   const { r, g, b } = parseHex(hex);
   return [r, g, b].map(convertSrgbToLinear);
+}
+
+function isPlausibleCast(hex) {
+  const [r, g, b] = convertHexToLinearChannels(hex);
+  const channelRatio = Math.max(r, g, b) / Math.min(r, g, b);
+  const tintRatio = g / Math.sqrt(r * b);
+  return (
+    channelRatio <= MAX_CHANNEL_RATIO &&
+    Math.max(tintRatio, 1 / tintRatio) <= MAX_TINT_RATIO
+  );
 }
 
 /**
@@ -30,9 +42,7 @@ export function validateReference(referenceHex) {
   if (maxByte < MIN_REFERENCE_BYTE) {
     return 'tooDark';
   }
-  const channelRatio =
-    convertSrgbToLinear(maxByte) / convertSrgbToLinear(Math.min(r, g, b));
-  return channelRatio > MAX_CHANNEL_RATIO ? 'tooSaturated' : null;
+  return isPlausibleCast(referenceHex) ? null : 'tooSaturated';
 }
 
 /**
