@@ -10,6 +10,7 @@ import {
   removePaint,
   replacePaint,
   resetAdjustment,
+  startFromPaint,
   stepPercent,
   toggleLock,
 } from '../../src/redux/mixSlice';
@@ -180,5 +181,17 @@ describe('after any sequence of actions', () => {
       }),
       { seed: 7, numRuns: 500 },
     );
+  });
+});
+
+test('starting from a paint replaces the first slot and detaches the custom color', () => {
+  const openedState = { ...reduceActions([70, 30]), customColorId: 'saved' };
+
+  expect(mixSlice.reducer(openedState, startFromPaint('c'))).toMatchObject({
+    components: [
+      { catalogId: 'c', percent: 70 },
+      { catalogId: 'b', percent: 30 },
+    ],
+    customColorId: null,
   });
 });

@@ -21,14 +21,17 @@ export function useSliderGesture({
   trackInset,
   onDragStart,
   onChange,
+  testId,
 }) {
   const thumbPercent = useSharedValue(percent);
   const trackWidth = useSharedValue(0);
   const grabOffset = useSharedValue(0);
   // During a drag `percent` trails the thumb, and must not pull it back.
   const isDraggingRef = useRef(false);
+  const percentRef = useRef(percent);
 
   useEffect(() => {
+    percentRef.current = percent;
     if (!isDraggingRef.current) {
       thumbPercent.set(withTiming(percent, THUMB_TIMING));
     }
@@ -42,6 +45,8 @@ export function useSliderGesture({
 
     function endDrag() {
       isDraggingRef.current = false;
+      // A second finger on another slider may have changed this percent.
+      thumbPercent.set(withTiming(percentRef.current, THUMB_TIMING));
     }
 
     function getOffsetFromThumb(touchX) {
@@ -69,7 +74,7 @@ export function useSliderGesture({
     }
 
     const pan = Gesture.Pan()
-      .withTestId('ratioSliderPan')
+      .withTestId(testId)
       .activeOffsetX(ACTIVE_OFFSET_X)
       .failOffsetY(FAIL_OFFSET_Y)
       .onBegin(({ x }) => {
@@ -93,6 +98,7 @@ export function useSliderGesture({
     maxPercent,
     onChange,
     onDragStart,
+    testId,
     thumbPercent,
     trackInset,
     trackWidth,

@@ -55,8 +55,8 @@ export const mixSlice = createSlice({
   name: 'mix',
   initialState: {
     components: [
-      { catalogId: 'mr-hobby/dark-yellow-sandy-yellow-mr-color', percent: 75 },
-      { catalogId: 'mr-hobby/green-mr-color', percent: 25 },
+      { catalogId: 'mr-hobby/sky-blue-mr-color', percent: 67 },
+      { catalogId: 'mr-hobby/neutral-gray-mr-color', percent: 33 },
     ],
     lockedIds: [],
     // The drag or run of taps in progress: {catalogId, startRatio}.

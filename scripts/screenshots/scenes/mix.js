@@ -11,8 +11,23 @@ async function loadKitRecipe({ page, t, press, fill }, text) {
 
 const loadThreePaints = app => loadKitRecipe(app, 'C39 60% + C6 15% + C1 25%');
 
+async function openLongNamedColor({ page, t, press, openTab }) {
+  await openTab('lists');
+  await page.getByRole('radio').nth(1).click();
+  await page
+    .getByText('Late-war underside')
+    .filter({ visible: true })
+    .first()
+    .click();
+  await press(t('common.openInMix'));
+}
+
 export const scenes = [
-  { name: 'mix-initial', query: 'data=empty' },
+  {
+    name: 'mix-initial',
+    query: 'data=empty',
+    prepare: ({ t, waitForText }) => waitForText(t('mix.closePaints')),
+  },
   {
     name: 'mix-three-paints',
     query: 'data=sample',
@@ -21,6 +36,12 @@ export const scenes = [
       await getSlotControl(app.page, 'checkbox', 'C39').click();
     },
   },
+  {
+    name: 'mix-long-names',
+    query: 'data=longNames',
+    prepare: openLongNamedColor,
+  },
+  { name: 'mix-unknown-paint', query: 'data=unknownMixPaint' },
   {
     name: 'mix-warning',
     query: 'data=sample',
@@ -39,12 +60,12 @@ export const scenes = [
   {
     name: 'mix-percent-error',
     query: 'data=empty',
-    prepare: ({ page }) => getSlotControl(page, 'textbox', 'C39').fill('120'),
+    prepare: ({ page }) => getSlotControl(page, 'textbox', 'C34').fill('120'),
   },
   {
     name: 'mix-slot-menu',
     query: 'data=empty',
-    prepare: ({ page }) => getSlotControl(page, 'button', 'C39').last().click(),
+    prepare: ({ page }) => getSlotControl(page, 'button', 'C34').last().click(),
   },
   {
     name: 'mix-parts',
@@ -70,17 +91,10 @@ export const scenes = [
   {
     name: 'mix-update',
     query: 'data=longNames',
-    async prepare({ page, t, press, openTab }) {
-      await openTab('lists');
-      await page.getByRole('radio').nth(1).click();
-      await page
-        .getByText('Late-war underside')
-        .filter({ visible: true })
-        .first()
-        .click();
-      await press(t('common.openInMix'));
-      await press('1:1:1:1');
-      await press(t('saveColor.title'));
+    async prepare(app) {
+      await openLongNamedColor(app);
+      await app.page.getByRole('textbox').first().fill('90');
+      await app.press(app.t('saveColor.title'));
     },
   },
   {

@@ -1,19 +1,18 @@
 import Droplets from 'lucide-react-native/icons/droplets';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useResolvedMix } from '../../hooks/useMixSelector';
 import { selectOpenedCustomColor } from '../../redux/mixSlice';
+import { getReadableTextColor } from '../../utils/color/getReadableTextColor';
+import { AppText } from '../common/AppText';
 import { HeroSwatch } from '../common/HeroSwatch';
 import { RatioBar } from '../common/RatioBar';
 import { DropsSheet } from './drops/DropsSheet';
 
-const WINDOW_HEIGHT_RATIO = 0.2;
-
 function MixSwatch({ onOpenDrops }) {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const { hex, components } = useResolvedMix();
   const customColor = useSelector(selectOpenedCustomColor);
 
@@ -23,8 +22,8 @@ function MixSwatch({ onOpenDrops }) {
         testID="mixSwatch"
         hex={hex}
         title={hex}
-        caption={hex ? customColor?.name : t('mix.noPreview')}
-        minHeight={Math.round(height * WINDOW_HEIGHT_RATIO)}
+        caption={!hex && t('mix.noPreview')}
+        minHeight="25%"
         action={
           hex && {
             label: t('drops.title'),
@@ -32,7 +31,18 @@ function MixSwatch({ onOpenDrops }) {
             onPress: onOpenDrops,
           }
         }
-      />
+      >
+        {hex && customColor && (
+          <AppText
+            variant="label"
+            color={getReadableTextColor(hex)}
+            numberOfLines={1}
+            style={styles.name}
+          >
+            {customColor.name}
+          </AppText>
+        )}
+      </HeroSwatch>
       <RatioBar segments={components} />
     </>
   );
@@ -48,3 +58,7 @@ export function MixPreview() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { flexGrow: 1 },
+});

@@ -1,11 +1,9 @@
 import { useRef } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
-import { FONTS, MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '../../utils/theme';
+import { FONTS, MIN_TOUCH_SIZE } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { AppTextInput } from '../common/AppTextInput';
-
-const DIGIT_WIDTH = 11;
 
 /** A typed number inside a Stepper, at least `digitCount` digits wide. A tap on `suffix` focuses it too. */
 export function StepperInput({
@@ -16,14 +14,12 @@ export function StepperInput({
   ...inputProps
 }) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
   const inputRef = useRef(null);
   const color = isInvalid ? colors.danger : colors.text;
   const visibleDigitCount =
     value.length > digitCount ? digitCount + 1 : digitCount;
-  const width =
-    visibleDigitCount * DIGIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
 
+  // Invisible digits give the input its width at any text size.
   return (
     <Pressable
       accessible={false}
@@ -31,17 +27,27 @@ export function StepperInput({
       onPress={() => inputRef.current.focus()}
       style={styles.field}
     >
-      <AppTextInput
-        ref={inputRef}
-        selectTextOnFocus
-        returnKeyType="done"
-        value={value}
-        style={[
-          styles.input,
-          { color, width, textAlign: suffix ? 'right' : 'center' },
-        ]}
-        {...inputProps}
-      />
+      <View style={styles.digits}>
+        <AppText
+          aria-hidden
+          variant="bodyStrong"
+          isTabular
+          style={styles.spacer}
+        >
+          {'0'.repeat(visibleDigitCount)}
+        </AppText>
+        <AppTextInput
+          ref={inputRef}
+          selectTextOnFocus
+          returnKeyType="done"
+          value={value}
+          style={[
+            styles.input,
+            { color, textAlign: suffix ? 'right' : 'center' },
+          ]}
+          {...inputProps}
+        />
+      </View>
       {Boolean(suffix) && (
         <AppText aria-hidden variant="bodyStrong" color={color}>
           {suffix}
@@ -53,8 +59,12 @@ export function StepperInput({
 
 const styles = StyleSheet.create({
   field: { flexDirection: 'row', alignItems: 'center' },
+  digits: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  spacer: { opacity: 0, paddingHorizontal: 1.5 },
   input: {
-    minHeight: MIN_TOUCH_SIZE,
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
     fontFamily: FONTS.semibold,
     fontSize: 15,
     fontVariant: ['tabular-nums'],

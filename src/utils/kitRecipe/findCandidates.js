@@ -1,3 +1,4 @@
+import { COLOR_FAMILY_KEYWORDS } from '../catalog/lookup/keywords';
 import { isUnspacedScript, splitTokens } from '../catalog/lookup/splitText';
 
 // Lookup ranks exact codes and names near the top, and a word such as "blue" has a thousand results.
@@ -75,17 +76,26 @@ function listQueries(paintText) {
     : [paintText];
 }
 
+/** Returns the leading code, or the English for a basic color word: the catalog has no Korean names. */
+function getFallbackQuery(paintText) {
+  return (
+    LEADING_CODE.exec(paintText)?.[0] ??
+    Object.keys(COLOR_FAMILY_KEYWORDS).find(colorFamily =>
+      COLOR_FAMILY_KEYWORDS[colorFamily].split(' ').includes(paintText),
+    )
+  );
+}
+
 /**
  * Lists the products, mixable or not, that a manual can mean by paintText, best first.
- * A leading code decides when the name after it is not the catalog's.
  * @param {{catalog: object, ownedPaintIds: Set<string>}} context
  */
 export function findCandidates(paintText, context) {
   const paints = listQueries(paintText).flatMap(query =>
     matchQuery(query, context),
   );
-  const leadingCode = LEADING_CODE.exec(paintText)?.[0];
-  return paints.length === 0 && leadingCode
-    ? matchQuery(leadingCode, context)
+  const fallbackQuery = getFallbackQuery(paintText);
+  return paints.length === 0 && fallbackQuery
+    ? matchQuery(fallbackQuery, context)
     : Array.from(new Set(paints));
 }

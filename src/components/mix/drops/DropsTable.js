@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePaintLabels } from '../../../hooks/usePaintLabels';
 import { useTheme } from '../../../hooks/useTheme';
 import { formatMl } from '../../../utils/drops/amounts';
@@ -8,13 +8,18 @@ import { AppText } from '../../common/AppText';
 import { Swatch } from '../../common/Swatch';
 import { GraduatedCup } from './GraduatedCup';
 
+const THINNER_ALPHA_SUFFIX = '44';
+// Below this width, at the current text size, the amounts wrap under the label.
+const MIN_LABEL_WIDTH = 56;
+
 function LayerRow({ layer: { hex, title, caption, dropCount }, dropMl }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
 
   return (
     <View accessible style={styles.row}>
       <Swatch hex={hex} size={14} />
-      <View style={styles.labels}>
+      <View style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
         </AppText>
@@ -50,7 +55,7 @@ export function DropsTable({ components, drops, dropMl }) {
   }));
   const thinnerLayer = {
     key: 'thinner',
-    hex: colors.fill,
+    hex: colors.outline + THINNER_ALPHA_SUFFIX,
     title: t('drops.thinner'),
     dropCount: drops.thinnerDropCount,
   };
@@ -84,6 +89,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACING.sm,
   },
-  labels: { flexGrow: 1, flexBasis: 48 },
+  labels: { flexGrow: 1 },
   amounts: { alignItems: 'flex-end' },
 });

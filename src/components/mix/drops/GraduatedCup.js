@@ -62,7 +62,7 @@ export function GraduatedCup({ layers, totalDropCount, dropMl }) {
 }
 
 const styles = StyleSheet.create({
-  cup: { width: '32%', maxWidth: 120, minHeight: 176 },
+  cup: { width: '32%', maxWidth: 120, minHeight: 200 },
   wall: {
     position: 'absolute',
     top: 0,

@@ -36,20 +36,18 @@ export function TermRow({ term, onPick, onChoose }) {
         onPress={otherCount > 0 ? () => setIsSheetOpen(true) : onPick}
         style={styles.term}
       >
-        <AppText variant="caption" color="textSecondary">
-          {quotation}
-        </AppText>
+        <View style={styles.row}>
+          <AppText variant="caption" color="textSecondary" style={styles.text}>
+            {quotation}
+          </AppText>
+          {ownedPaintIds.has(paint?.id) && <OwnershipBadge isOwned />}
+        </View>
         <View style={styles.row}>
           <Swatch paint={paint} size={40} />
           {paint ? (
-            <PaintLabel
-              paint={paint}
-              badge={ownedPaintIds.has(paint.id) && <OwnershipBadge isOwned />}
-            />
+            <PaintLabel paint={paint} />
           ) : (
-            <AppText style={styles.prompt}>
-              {t('kitRecipe.choosePaint')}
-            </AppText>
+            <AppText style={styles.text}>{t('kitRecipe.choosePaint')}</AppText>
           )}
           <AppText variant="heading" isTabular>
             {t('common.percent', { percent })}
@@ -76,5 +74,5 @@ export function TermRow({ term, onPick, onChoose }) {
 const styles = StyleSheet.create({
   term: { gap: SPACING.sm, padding: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  prompt: { flex: 1 },
+  text: { flex: 1 },
 });

@@ -59,7 +59,12 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.md,
     paddingBottom: 2,
   },
-  paint: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 44 },
+  paint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 44,
+  },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

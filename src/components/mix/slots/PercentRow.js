@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.xs,
   },
   paint: { flexGrow: 1, flexShrink: 1 },
 });

@@ -36,16 +36,19 @@ export function RatioSlider({ catalogId, title, hex }) {
     },
     [catalogId, dispatch, haptics],
   );
+  const testId = `slider:${catalogId}`;
   const { gesture, thumbPercent, trackWidth } = useSliderGesture({
     percent,
     maxPercent,
     trackInset: THUMB_SIZE / 2,
     onDragStart,
     onChange,
+    testId,
   });
 
   return (
     <View
+      testID={testId}
       accessible
       accessibilityRole="adjustable"
       aria-label={t('mix.ratioOf', { paint: title })}

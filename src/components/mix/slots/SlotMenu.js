@@ -55,12 +55,11 @@ export function SlotMenu({ catalogId, paint, canRemove }) {
           )}
           <ListRow
             icon={Trash}
-            color="danger"
+            color={canRemove ? 'danger' : 'textSecondary'}
             label={t('mix.removePaint')}
             description={!canRemove && t('mix.removeBlocked')}
-            disabled={!canRemove}
             trailing={null}
-            onPress={createMenuHandler(removeWithUndo)}
+            onPress={canRemove ? createMenuHandler(removeWithUndo) : undefined}
             style={styles.row}
           />
         </View>
