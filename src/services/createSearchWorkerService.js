@@ -15,7 +15,8 @@ function runSearch(packedRequest, cancelFlag, reportProgress) {
   let lastReportTime = Date.now();
   return searchRecipes({
     ...unpackRequest(packedRequest),
-    isCancelled: () => cancelFlag.getDirty(),
+    // getDirty would read the native value without a lock while it is replaced.
+    isCancelled: () => cancelFlag.getBlocking(),
     onProgress: progress => {
       if (Date.now() - lastReportTime >= PROGRESS_INTERVAL_MS) {
         lastReportTime = Date.now();

@@ -38,9 +38,9 @@ export function evaluatePaintSet(search, region, paints) {
 }
 
 /** Returns the model distance beyond which no mix of the region can rank. */
-export function getSearchRadius({ ranking }, { model, face }) {
+export function getSearchRadius({ ranking }, { model, deltaE }) {
   const maxDeltaE = getMaxDeltaE(ranking) + DELTA_E_STEP / 2;
-  const excess = Math.max(maxDeltaE - face.distance, 0);
+  const excess = Math.max(maxDeltaE - deltaE, 0);
   return (
     maxDeltaE + model.maxRoundingError + MODEL_ERROR_FACTOR * excess * excess
   );
@@ -55,7 +55,7 @@ function estimateRank(target, region, { points, weights }) {
     missingCount += paint.missingCount;
     meanDeltaE += weights[index] * getTargetDeltaE(target, paint);
   }
-  const minDeltaE = region.face.distance - region.model.maxRoundingError;
+  const minDeltaE = region.deltaE - region.model.maxRoundingError;
   const deltaE = roundDeltaE(Math.max(minDeltaE, 0));
   return {
     deltaE,

@@ -2,6 +2,7 @@
 
 import { mixLogColors } from '../color/mixColors';
 import { createLinearModel, projectPaints } from './linearModel';
+import { getPointPaints } from './paintGroups';
 import { findNearestFace } from './simplex';
 import { calculateResidual } from './target';
 import { calculateDotProduct, calculateLength } from './vector';
@@ -39,8 +40,9 @@ function findExtremePaint(model, paints, direction) {
   return extremePaint;
 }
 
-export function getFacePaints(face) {
-  return face.points.map(point => point.paint);
+function mixFace(face) {
+  const percents = face.weights.map(weight => weight * 100);
+  return mixLogColors(getPointPaints(face.points), percents);
 }
 
 /** Finds the face of the convex hull of paints nearest the origin (Gilbert-Johnson-Keerthi). */
@@ -98,16 +100,18 @@ export function minimizeDeltaE(target, paints, initialModel) {
   // The initial center need not be a mix of paints, so its deltaE is no bound.
   let deltaELimit = Infinity;
   for (let stepCount = 0; stepCount < MAX_STEP_COUNT; stepCount++) {
-    const facePaints = getFacePaints(face);
-    const percents = face.weights.map(weight => weight * 100);
-    const color = mixLogColors(facePaints, percents);
-    const nextModel = stepToward(target, model, color, deltaELimit);
+    const nextModel = stepToward(target, model, mixFace(face), deltaELimit);
     if (nextModel === null) {
       break;
     }
     model = nextModel;
     deltaELimit = calculateLength(model.residual);
-    face = findNearestHullFace(model, paints, isSimplex ? paints : facePaints);
+    face = findNearestHullFace(
+      model,
+      paints,
+      isSimplex ? paints : getPointPaints(face.points),
+    );
   }
-  return { model, face };
+  const residual = calculateResidual(target, mixFace(face));
+  return { model, face, deltaE: calculateLength(residual) };
 }

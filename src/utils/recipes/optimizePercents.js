@@ -1,15 +1,17 @@
 'worklet';
 
+import { roundDeltaE } from '../color/deltaE';
 import { mixLogColors } from '../color/mixColors';
 import { calculateRoundingError, projectPaints } from './linearModel';
 import { minimizeDeltaE } from './minimizeDeltaE';
 import { factorizeSimplex } from './simplex';
-import { calculateDisplayedDeltaE } from './target';
+import { calculateMixDeltaE } from './target';
 import { calculateDotProduct } from './vector';
 
 export const DELTA_E_STEP = 0.1;
 // Allowance for the error of a linear model within its trust radius.
 const MODEL_TOLERANCE = 0.03;
+const MAX_EVALUATION_COUNT = 1000;
 
 /** Restricts the enumeration to mixes that can display a lower deltaE than `deltaE`. */
 function requireBelow(enumeration, deltaE) {
@@ -21,7 +23,8 @@ function requireBelow(enumeration, deltaE) {
 function evaluatePercents(enumeration) {
   const { target, paints, percents } = enumeration;
   const color = mixLogColors(paints, percents);
-  const deltaE = calculateDisplayedDeltaE(target, color);
+  const deltaE = roundDeltaE(calculateMixDeltaE(target, color));
+  enumeration.evaluationCount++;
   if (deltaE < enumeration.deltaE - DELTA_E_STEP / 2) {
     enumeration.bestPercents = percents.slice();
     requireBelow(enumeration, deltaE);
@@ -54,7 +57,10 @@ function enumerateAxis(enumeration, axisIndex, freePercent, squaredDistance) {
     const percent = isLowerNext ? lower-- : upper++;
     const coordinate = (percent - idealPercent) * distancePerPercent;
     const nextSquaredDistance = squaredDistance + coordinate * coordinate;
-    if (nextSquaredDistance > enumeration.squaredRadius) {
+    if (
+      nextSquaredDistance > enumeration.squaredRadius ||
+      enumeration.evaluationCount >= MAX_EVALUATION_COUNT
+    ) {
       return;
     }
     enumeration.percents[axisIndex + 1] = percent;
@@ -98,6 +104,7 @@ export function optimizePercents(target, paints, initialModel, maxDeltaE) {
     margin: MODEL_TOLERANCE + (isFar ? roundingError : model.maxRoundingError),
     percents: paints.map(() => 0),
     bestPercents: null,
+    evaluationCount: 0,
     deltaE: Infinity,
     squaredRadius: Infinity,
   };

@@ -3,6 +3,7 @@
 import { calculateDeltaE } from '../color/deltaE';
 import { convertHexToLab } from '../color/lab';
 import { convertHexToLogRgb } from '../color/mixColors';
+import { addToShortlist, createShortlist } from './shortlist';
 
 /**
  * Converts the pool to the solver's paints, which are also log RGB colors, and
@@ -32,7 +33,6 @@ export function createPaintGroups(pool, ownedPaintIds) {
       g,
       b,
       lab: null,
-      targetDeltaE: null,
     });
   }
   return Array.from(paintsBySolvent.values()).filter(
@@ -50,10 +50,28 @@ export function getPaintLab(paint) {
 }
 
 export function getTargetDeltaE(target, paint) {
-  if (paint.targetDeltaE === null) {
-    paint.targetDeltaE = calculateDeltaE(target.lab, getPaintLab(paint));
+  let deltaE = target.deltaEByPaint.get(paint.index);
+  if (deltaE === undefined) {
+    deltaE = calculateDeltaE(target.lab, getPaintLab(paint));
+    target.deltaEByPaint.set(paint.index, deltaE);
   }
-  return paint.targetDeltaE;
+  return deltaE;
+}
+
+export function findNearestPaints(target, paints, paintCount) {
+  const nearestPaints = createShortlist(paintCount);
+  for (const paint of paints) {
+    addToShortlist(nearestPaints, paint, getTargetDeltaE(target, paint));
+  }
+  return nearestPaints.items;
+}
+
+export function getPointPaints(points) {
+  return points.map(point => point.paint);
+}
+
+export function countMissingPaints(paints) {
+  return paints.reduce((count, paint) => count + paint.missingCount, 0);
 }
 
 /** Identifies a set of paints regardless of their order. */

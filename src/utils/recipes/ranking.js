@@ -6,7 +6,7 @@ import { convertSrgbToLab } from '../color/lab';
 import { convertLogRgbToSrgb, mixLogColors } from '../color/mixColors';
 import { getPaintLab } from './paintGroups';
 
-export const RECIPE_COUNT = 5;
+const RECIPE_COUNT = 5;
 
 /** Compares anything with deltaE, paintCount, missingCount and meanComponentDeltaE. */
 function compareRanks(rankA, rankB) {
@@ -82,7 +82,17 @@ export function canEnterRanking(ranking, rank) {
   );
 }
 
-function formatRecipe({ paints, percents, rgb, deltaE, meanComponentDeltaE }) {
+export function getTopEntries(ranking) {
+  return ranking.slice(0, RECIPE_COUNT);
+}
+
+export function formatRecipe({
+  paints,
+  percents,
+  rgb,
+  deltaE,
+  meanComponentDeltaE,
+}) {
   const components = paints
     .map((paint, index) => ({ catalogId: paint.id, percent: percents[index] }))
     .sort((componentA, componentB) => componentB.percent - componentA.percent);
@@ -93,8 +103,4 @@ function formatRecipe({ paints, percents, rgb, deltaE, meanComponentDeltaE }) {
     solvent: paints[0].solvent,
     meanComponentDeltaE,
   };
-}
-
-export function getTopRecipes(ranking) {
-  return ranking.slice(0, RECIPE_COUNT).map(formatRecipe);
 }

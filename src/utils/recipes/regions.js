@@ -2,8 +2,7 @@
 
 import { createLinearModelAt, projectPaints } from './linearModel';
 import { calculateLogDistance, minimizeDeltaE } from './minimizeDeltaE';
-import { getTargetDeltaE } from './paintGroups';
-import { addToShortlist, createShortlist } from './shortlist';
+import { findNearestPaints } from './paintGroups';
 
 // Up to this deltaE, a local minimum is taken to be the only one.
 const MAX_UNIMODAL_DELTA_E = 2;
@@ -12,26 +11,16 @@ const RESTART_COUNT = 4;
 const MIN_REGION_SEPARATION = 0.4;
 
 function createRegion(target, paints, initialModel) {
-  const { model, face } = minimizeDeltaE(target, paints, initialModel);
+  const { model, face, deltaE } = minimizeDeltaE(target, paints, initialModel);
   return {
     paints,
     model,
     face,
+    deltaE,
     points: null,
-    beams: null,
+    beams: [],
     deltaEBySetKey: new Map(),
   };
-}
-
-function findNearestPaints(target, paints) {
-  const nearestPaints = createShortlist(RESTART_COUNT);
-  for (const paint of paints) {
-    const deltaE = getTargetDeltaE(target, paint);
-    if (deltaE < nearestPaints.maxCost) {
-      addToShortlist(nearestPaints, paint, deltaE);
-    }
-  }
-  return nearestPaints.items;
 }
 
 function containsColor(regions, color) {
@@ -48,10 +37,10 @@ function containsColor(regions, color) {
  */
 export function findRegions(target, paints, targetModel) {
   const regions = [createRegion(target, paints, targetModel)];
-  if (regions[0].face.distance <= MAX_UNIMODAL_DELTA_E) {
+  if (regions[0].deltaE <= MAX_UNIMODAL_DELTA_E) {
     return regions;
   }
-  for (const paint of findNearestPaints(target, paints)) {
+  for (const paint of findNearestPaints(target, paints, RESTART_COUNT)) {
     if (!containsColor(regions, paint)) {
       const model = createLinearModelAt(target, paint);
       const region = createRegion(target, paints, model);

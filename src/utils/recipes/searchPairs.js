@@ -5,8 +5,13 @@ import { canEnterRanking } from './ranking';
 import { getRegionPoints } from './regions';
 import { shouldStop } from './searchControl';
 import { addToShortlist, createShortlist } from './shortlist';
-import { ORIGIN } from './simplex';
-import { addScaledVector, calculateLength, scaleVector } from './vector';
+
+import {
+  addScaledVector,
+  calculateLength,
+  ORIGIN,
+  scaleVector,
+} from './vector';
 
 const MAX_PARTNER_COUNT = 16;
 const MIN_WEIGHT = 0.01;

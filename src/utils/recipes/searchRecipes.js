@@ -1,70 +1,71 @@
 'worklet';
 
-import { evaluatePaintSet, getSearchRadius } from './evaluateCandidates';
-import { createLinearModelAt } from './linearModel';
 import { createPaintGroups } from './paintGroups';
-import { canEnterRanking, getTopRecipes } from './ranking';
-import { findRegions } from './regions';
-import { searchBeam } from './searchBeam';
+import { formatRecipe, getMaxDeltaE, getTopEntries } from './ranking';
+import { removeRedundantRecipes } from './removeRedundantRecipes';
 import { SEARCH_TIMEOUT_MS, shouldStop } from './searchControl';
-import { searchPairs } from './searchPairs';
+import { searchDistant } from './searchDistant';
+import { searchRegions } from './searchRegions';
 import { createTarget } from './target';
 
-function searchRegion(search, region, paintCount) {
-  const bestRank = {
-    deltaE: 0,
-    paintCount,
-    missingCount: 0,
-    meanComponentDeltaE: 0,
-  };
-  if (
-    paintCount > region.paints.length ||
-    region.face.distance > getSearchRadius(search, region) ||
-    !canEnterRanking(search.ranking, bestRank)
-  ) {
-    return;
+// Beyond this deltaE, linear models can miss the best recipes.
+const MAX_LINEAR_DELTA_E = 8;
+
+function validateRequest({ targetHex, maxPaintCount }) {
+  if (!/^#?[0-9a-f]{6}$/i.test(targetHex)) {
+    throw new RangeError(`targetHex must be #RRGGBB, received ${targetHex}`);
   }
-  if (paintCount === region.paints.length) {
-    evaluatePaintSet(search, region, region.paints);
-  } else if (paintCount === 2) {
-    searchPairs(search, region);
-  } else {
-    searchBeam(search, region, paintCount);
+  if (![2, 3, 4].includes(maxPaintCount)) {
+    throw new RangeError(
+      `maxPaintCount must be 2, 3 or 4, received ${maxPaintCount}`,
+    );
   }
 }
 
-export function searchRecipes({
-  targetHex,
-  paints,
-  maxPaintCount,
-  ownedPaintIds,
-  timeoutMs,
-  isCancelled = () => false,
-  onProgress = () => {},
-}) {
-  const target = createTarget(targetHex);
-  const search = {
-    target,
-    maxPaintCount,
+function createSearch(request) {
+  return {
+    target: createTarget(request.targetHex),
+    maxPaintCount: request.maxPaintCount,
     ranking: [],
-    deadline: Date.now() + (timeoutMs ?? SEARCH_TIMEOUT_MS),
-    isCancelled,
+    deadline: Date.now() + (request.timeoutMs ?? SEARCH_TIMEOUT_MS),
+    isCancelled: request.isCancelled ?? (() => false),
+    onProgress: request.onProgress ?? (() => {}),
     isStopped: false,
   };
-  const targetModel = createLinearModelAt(target, target.logColor);
-  const regions = createPaintGroups(paints, new Set(ownedPaintIds))
-    .flatMap(group => findRegions(target, group, targetModel))
-    .sort((regionA, regionB) => regionA.face.distance - regionB.face.distance);
-  for (let paintCount = 2; paintCount <= maxPaintCount; paintCount++) {
-    for (const region of regions) {
-      if (!shouldStop(search)) {
-        searchRegion(search, region, paintCount);
-      }
-    }
-    onProgress((paintCount - 1) / (maxPaintCount - 1));
+}
+
+/**
+ * Finds up to five recipes for a color. docs/color-and-search.md gives the
+ * rules and the method.
+ * @param {object} request
+ * @param {string} request.targetHex
+ * @param {{id: string, hex: string, solvent: string}[]} request.paints The pool.
+ * @param {number} request.maxPaintCount 2, 3 or 4. A recipe may use fewer.
+ * @param {Iterable<string>} [request.ownedPaintIds] Preferred among equal recipes.
+ * @param {number} [request.timeoutMs] Defaults to 8000.
+ * @param {() => boolean} [request.isCancelled] Polled during the search.
+ * @param {(progress: number) => void} [request.onProgress] Rises to 1.
+ * @returns {{recipes: {components: {catalogId: string, percent: number}[],
+ *   hex: string, deltaE: number, solvent: string, meanComponentDeltaE: number}[],
+ *   isComplete: boolean}} After a timeout or cancellation, the best recipes so far.
+ */
+export function searchRecipes(request) {
+  validateRequest(request);
+  const search = createSearch(request);
+  const ownedPaintIds = new Set(request.ownedPaintIds);
+  const groups = createPaintGroups(request.paints, ownedPaintIds);
+  searchRegions(search, groups);
+  if (
+    getMaxDeltaE(search.ranking) > MAX_LINEAR_DELTA_E &&
+    !shouldStop(search)
+  ) {
+    search.onProgress(search.maxPaintCount / (search.maxPaintCount + 1));
+    searchDistant(search, groups);
   }
+  removeRedundantRecipes(search);
+  search.onProgress(1);
   return {
-    recipes: getTopRecipes(search.ranking),
+    recipes: getTopEntries(search.ranking).map(formatRecipe),
     isComplete: !search.isStopped,
   };
 }

@@ -4,6 +4,7 @@ import {
   addScaledVector,
   calculateDotProduct,
   calculateLength,
+  ORIGIN,
   scaleVector,
 } from './vector';
 
@@ -73,8 +74,6 @@ export function omitIndex(items, omittedIndex) {
   remainingItems.splice(omittedIndex, 1);
   return remainingItems;
 }
-
-export const ORIGIN = { x: 0, y: 0, z: 0 };
 
 /**
  * Finds the face of a simplex of 1 to 4 points that is nearest the origin.

@@ -1,6 +1,6 @@
 'worklet';
 
-import { calculateDeltaE, roundDeltaE } from '../color/deltaE';
+import { calculateDeltaE } from '../color/deltaE';
 import {
   convertHexToLab,
   convertLinearRgbToLab,
@@ -41,6 +41,7 @@ export function createTarget(hex) {
     logColor: convertHexToLogRgb(hex),
     metric: measureMetric(lab),
     deltaEByPackedRgb: new Map(),
+    deltaEByPaint: new Map(),
   };
 }
 
@@ -62,13 +63,13 @@ export function calculateResidual({ lab, metric }, { r, g, b }) {
     : scaleVector(direction, calculateDeltaE(lab, colorLab) / length);
 }
 
-/** Returns the deltaE that the app displays for a mix: 8-bit color, one decimal. */
-export function calculateDisplayedDeltaE(target, logColor) {
+/** Returns the deltaE of logColor once it is rounded to the 8-bit color that the app displays. */
+export function calculateMixDeltaE(target, logColor) {
   const rgb = convertLogRgbToSrgb(logColor);
   const packedRgb = (rgb.r << 16) | (rgb.g << 8) | rgb.b;
   let deltaE = target.deltaEByPackedRgb.get(packedRgb);
   if (deltaE === undefined) {
-    deltaE = roundDeltaE(calculateDeltaE(target.lab, convertSrgbToLab(rgb)));
+    deltaE = calculateDeltaE(target.lab, convertSrgbToLab(rgb));
     target.deltaEByPackedRgb.set(packedRgb, deltaE);
   }
   return deltaE;

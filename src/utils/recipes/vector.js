@@ -1,5 +1,7 @@
 'worklet';
 
+export const ORIGIN = { x: 0, y: 0, z: 0 };
+
 export function calculateDotProduct(vectorA, vectorB) {
   return vectorA.x * vectorB.x + vectorA.y * vectorB.y + vectorA.z * vectorB.z;
 }

@@ -1,0 +1,37 @@
+'worklet';
+
+import { roundDeltaE } from '../color/deltaE';
+import { selectBestRatio } from './climbPercents';
+import { listRatios, visitCombinations } from './combinatorics';
+import { addToRanking, getTopEntries } from './ranking';
+
+// Below this deltaE, the linear model has already found the best ratio of each subset.
+const MIN_UNCERTAIN_DELTA_E = 1;
+
+/** Tries every whole percent of 2 or 3 paints, and ranks the best. */
+export function rankBestRatio({ target, ranking }, paints) {
+  const ratios = listRatios(paints.length, 1);
+  const { percents, deltaE } = selectBestRatio(target, paints, ratios);
+  addToRanking(ranking, { paints, percents, deltaE: roundDeltaE(deltaE) });
+}
+
+/** Ranking a subset evicts any superset that does no better. */
+function rankSubsets(search, paints) {
+  for (let size = 2; size < paints.length; size++) {
+    visitCombinations(paints, size, subset => rankBestRatio(search, subset));
+  }
+}
+
+/** Checks the results, and those that replace them, against every ratio of their subsets. */
+export function removeRedundantRecipes(search) {
+  const checkedEntries = new Set();
+  const findUncheckedEntry = () =>
+    getTopEntries(search.ranking).find(
+      entry =>
+        entry.deltaE >= MIN_UNCERTAIN_DELTA_E && !checkedEntries.has(entry),
+    );
+  for (let entry = findUncheckedEntry(); entry; entry = findUncheckedEntry()) {
+    checkedEntries.add(entry);
+    rankSubsets(search, entry.paints);
+  }
+}
