@@ -4,7 +4,7 @@ import { useStore } from 'react-redux';
 import {
   addOwnedPaints,
   changeOwnedQuantity,
-  selectOwnedPaint,
+  selectOwnedQuantity,
 } from '../redux/ownedPaintsSlice';
 import { addPaintWithBarcode } from '../redux/sharedActions';
 import { useCatalog } from './useCatalog';
@@ -29,8 +29,7 @@ export function useScanSession(mode) {
   const lastIndex = scans.length - 1;
   const lastScan = scans[lastIndex];
 
-  const getQuantity = paint =>
-    selectOwnedPaint(store.getState(), paint.id)?.quantity ?? 0;
+  const getQuantity = paint => selectOwnedQuantity(store.getState(), paint.id);
 
   /** Binds the index at render time, so a result that arrives late updates the right scan. */
   function updateLastScan(changes) {

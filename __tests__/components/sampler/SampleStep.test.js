@@ -86,7 +86,7 @@ describe('white balance', () => {
   test('can be removed', async () => {
     const { press } = await applyWhiteReference();
 
-    await press('Remove correction');
+    await press('Reset');
 
     expect(screen.getByText(PHOTO_HEX)).toBeOnTheScreen();
   });

@@ -43,6 +43,15 @@ test('a failed capture keeps the camera open with a message', async () => {
   expect(screen.getByRole('button', { name: 'Shutter' })).toBeEnabled();
 });
 
+test('Back leaves the camera for the sources', async () => {
+  const { press } = await renderSampler();
+  await press('Take a photo');
+
+  await press('Back');
+
+  expect(screen.getByText('Match a color from a photo')).toBeOnTheScreen();
+});
+
 test('does not ask for the camera before it is chosen', async () => {
   const { services } = await renderSampler();
 

@@ -1,3 +1,4 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -6,7 +7,7 @@ import { useServices } from '../../hooks/useServices';
 import { SCREEN_MARGIN, SPACING, THEME_COLORS } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
-import { Button } from '../common/Button';
+import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { ThemedStatusBar } from '../common/ThemedStatusBar';
 import { ThemeProvider } from '../common/ThemeProvider';
@@ -37,9 +38,9 @@ export function CaptureStep({ camera, onCapture, onCancel }) {
   const controls = (
     <View style={styles.controls}>
       <View style={styles.side}>
-        <Button
-          label={t('common.cancel')}
-          variant="plain"
+        <IconButton
+          icon={ChevronLeft}
+          label={t('common.back')}
           disabled={isCapturing}
           onPress={onCancel}
         />

@@ -10,15 +10,15 @@ import { readPixelArea, SAMPLE_SIZE } from '../../utils/sampler/sampleColor';
 const SAMPLE_AREA_SIZE = SAMPLE_SIZE * LOUPE_CELL_SIZE;
 const SAMPLE_AREA_OFFSET = (LOUPE_DIAMETER - SAMPLE_AREA_SIZE) / 2;
 
-// Absolute positions: wrapping can misplace a cell when its size rounds to device pixels.
+// Each cell extends one point under the next, or seams show at fractional positions.
 const CELL_STYLES = Array.from(
   { length: LOUPE_PIXEL_COUNT ** 2 },
   (_, index) => ({
     position: 'absolute',
     left: (index % LOUPE_PIXEL_COUNT) * LOUPE_CELL_SIZE,
     top: Math.floor(index / LOUPE_PIXEL_COUNT) * LOUPE_CELL_SIZE,
-    width: LOUPE_CELL_SIZE,
-    height: LOUPE_CELL_SIZE,
+    width: LOUPE_CELL_SIZE + 1,
+    height: LOUPE_CELL_SIZE + 1,
   }),
 );
 

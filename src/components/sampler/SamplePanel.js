@@ -39,7 +39,7 @@ export function SamplePanel({ sample }) {
     <>
       <SampleSwatch
         sample={sample}
-        height={SWATCH_TEXT_HEIGHT * textScale + 2 * SPACING.md}
+        minHeight={SWATCH_TEXT_HEIGHT * textScale + 2 * SPACING.md}
       />
       <ScrollView
         style={[styles.message, { height: MESSAGE_HEIGHT * textScale }]}

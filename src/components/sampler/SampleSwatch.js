@@ -9,7 +9,7 @@ import { ComparisonSwatch } from '../common/ComparisonSwatch';
 /** The color under the crosshair or, with white balance, that color before and after. */
 export function SampleSwatch({
   sample: { hex, photoHex, isCorrected },
-  height,
+  minHeight,
 }) {
   const { t } = useTranslation();
 
@@ -22,7 +22,7 @@ export function SampleSwatch({
             label: t('sampler.whiteBalance.before', { hex: photoHex }),
           }}
           right={{ hex, label: t('sampler.whiteBalance.after', { hex }) }}
-          style={{ height, minHeight: height }}
+          style={{ minHeight }}
         />
       </ColorSurface>
     );
@@ -31,7 +31,7 @@ export function SampleSwatch({
     <ColorSurface
       hex={hex}
       radius={RADIUS.button}
-      style={[styles.swatch, { height }]}
+      style={[styles.swatch, { minHeight }]}
     >
       <AppText
         testID="sampler-hex"

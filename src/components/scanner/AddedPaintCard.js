@@ -5,7 +5,7 @@ import { useCommitChange } from '../../hooks/useCommitChange';
 import { usePaintLabels } from '../../hooks/usePaintLabels';
 import {
   changeOwnedQuantity,
-  selectOwnedPaint,
+  selectOwnedQuantity,
 } from '../../redux/ownedPaintsSlice';
 import { MAX_QUANTITY } from '../../utils/records/limits';
 import { PaintRow } from '../common/PaintRow';
@@ -16,9 +16,7 @@ export function AddedPaintCard({ paint, onUndo }) {
   const { t } = useTranslation();
   const { getTitle } = usePaintLabels();
   const commitChange = useCommitChange();
-  const quantity = useSelector(
-    state => selectOwnedPaint(state, paint.id)?.quantity ?? 0,
-  );
+  const quantity = useSelector(state => selectOwnedQuantity(state, paint.id));
   const status = t('scanner.added', { count: quantity });
 
   return (
