@@ -12,33 +12,32 @@ const TIE_BREAK_WEIGHT = 1e-4;
 const CORRECTION_FACTOR = 2;
 
 /**
- * A beam keeps the best candidates {points, weights, distance} of one paint
- * count in two lists. `nearest` holds those nearest the target. `compact` holds
- * those whose paints are nearest the target, as parents for the next level.
- * A candidate beyond squaredRadius can enter neither.
+ * Creates one beam per number of missing paints, so that candidates of owned
+ * paints are never crowded out. A candidate is {points, weights, distance}.
+ *
+ * A beam has two lists: `nearest` for the mixes nearest the target, and
+ * `compact` for those whose paints are nearest it. The first parentCount of each
+ * are extended at the next level. Beyond squaredRadius, a mix can enter neither.
  */
-export function createBeam({ model, points }, width, hasNextLevel) {
-  return {
-    width,
-    nearest: createShortlist(Math.max(width, MIN_EVALUATION_COUNT)),
-    compact: createShortlist(hasNextLevel ? width : 0),
+export function createBeams({ model, points }, paintCount, parentCount) {
+  return Array.from({ length: paintCount + 1 }, () => ({
+    nearest: createShortlist(Math.max(parentCount, MIN_EVALUATION_COUNT)),
+    compact: createShortlist(parentCount),
     exactRadius: EXACT_MATCH_FRACTION * model.maxRoundingError,
     minMeanDistance: points[0].distance,
     squaredRadius: Infinity,
     setKeys: new Set(),
-  };
+  }));
 }
 
-/** Adds parentPoints + point. meanDistance is the weighted mean distance of those points. */
-export function addToBeam(
-  beam,
-  parentPoints,
-  point,
-  weights,
-  distance,
-  meanDistance,
-) {
-  const { nearest, compact, setKeys } = beam;
+/** Adds the mix of parentPoints and point, whose weight is the last of `weights`. */
+export function addToBeam(beam, parentPoints, point, weights, squaredDistance) {
+  const { nearest, compact } = beam;
+  const distance = squaredDistance > 0 ? Math.sqrt(squaredDistance) : 0;
+  let meanDistance = weights[parentPoints.length] * point.distance;
+  for (let index = 0; index < parentPoints.length; index++) {
+    meanDistance += weights[index] * parentPoints[index].distance;
+  }
   const nearestCost =
     Math.max(distance, beam.exactRadius) + TIE_BREAK_WEIGHT * meanDistance;
   const compactCost = meanDistance + CORRECTION_FACTOR * distance;
@@ -47,10 +46,10 @@ export function addToBeam(
   }
   const points = parentPoints.concat(point);
   const setKey = createSetKey(getPointPaints(points));
-  if (setKeys.has(setKey)) {
+  if (beam.setKeys.has(setKey)) {
     return;
   }
-  setKeys.add(setKey);
+  beam.setKeys.add(setKey);
   const candidate = { points, weights, distance };
   addToShortlist(nearest, candidate, nearestCost);
   addToShortlist(compact, candidate, compactCost);
@@ -61,8 +60,8 @@ export function addToBeam(
 
 /** Returns the distinct candidates that the next level extends. */
 export function selectParents(beams) {
-  const parents = beams.flatMap(({ nearest, compact, width }) =>
-    compact.items.concat(nearest.items.slice(0, width)),
+  const parents = beams.flatMap(({ nearest, compact }) =>
+    compact.items.concat(nearest.items.slice(0, compact.capacity)),
   );
   return Array.from(new Set(parents));
 }

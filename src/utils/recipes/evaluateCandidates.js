@@ -1,10 +1,16 @@
 'worklet';
 
 import { roundDeltaE } from '../color/deltaE';
-import { DELTA_E_STEP, optimizePercents } from './optimizePercents';
-import { createSetKey, getTargetDeltaE } from './paintGroups';
+import { calculateRoundingError } from './linearModel';
+import {
+  DELTA_E_STEP,
+  MODEL_TOLERANCE,
+  optimizePercents,
+} from './optimizePercents';
+import { createSetKey, getPointPaints, getTargetDeltaE } from './paintGroups';
 import { addToRanking, canEnterRanking, getMaxDeltaE } from './ranking';
 import { omitIndex } from './simplex';
+import { addScaledVector, ORIGIN } from './vector';
 
 // A model's error grows with the square of the deltaE beyond its region's minimum.
 const MODEL_ERROR_FACTOR = 0.15;
@@ -46,37 +52,48 @@ export function getSearchRadius({ ranking }, { model, deltaE }) {
   );
 }
 
-/** Returns an optimistic rank for a candidate. */
-function estimateRank(target, region, { points, weights }) {
+/** Inverts the allowance for model error in getSearchRadius. */
+function estimateMinDeltaE(region, distance) {
+  if (distance <= region.deltaE) {
+    return distance;
+  }
+  const root = Math.sqrt(
+    1 + 4 * MODEL_ERROR_FACTOR * (distance - region.deltaE),
+  );
+  return region.deltaE + (root - 1) / (2 * MODEL_ERROR_FACTOR);
+}
+
+/** Returns the best rank that a candidate's paints can plausibly reach. */
+function estimateRank(target, region, { points, weights, distance }) {
+  const { model } = region;
+  let mixedPoint = ORIGIN;
   let missingCount = 0;
   let meanDeltaE = 0;
   for (let index = 0; index < points.length; index++) {
-    const { paint } = points[index];
-    missingCount += paint.missingCount;
-    meanDeltaE += weights[index] * getTargetDeltaE(target, paint);
+    const point = points[index];
+    mixedPoint = addScaledVector(mixedPoint, point, weights[index]);
+    missingCount += point.paint.missingCount;
+    meanDeltaE += weights[index] * getTargetDeltaE(target, point.paint);
   }
-  const minDeltaE = region.deltaE - region.model.maxRoundingError;
-  const deltaE = roundDeltaE(Math.max(minDeltaE, 0));
+  const gain = calculateRoundingError(model, mixedPoint) + MODEL_TOLERANCE;
+  const deltaE = estimateMinDeltaE(region, distance - gain);
   return {
-    deltaE,
+    deltaE: roundDeltaE(Math.max(deltaE, 0)),
     paintCount: points.length,
     missingCount,
-    meanComponentDeltaE: meanDeltaE * MEAN_DELTA_E_TOLERANCE - deltaE,
+    // By the triangle inequality, a paint is at most `distance` nearer the mix than the target.
+    meanComponentDeltaE: meanDeltaE * MEAN_DELTA_E_TOLERANCE - distance,
   };
 }
 
-/** Evaluates each candidate {points, weights, distance} that can still rank. */
-export function evaluateCandidates(search, region, candidates) {
-  for (const candidate of candidates) {
-    if (
-      candidate.distance <= getSearchRadius(search, region) &&
-      canEnterRanking(
-        search.ranking,
-        estimateRank(search.target, region, candidate),
-      )
-    ) {
-      const paints = candidate.points.map(point => point.paint);
-      evaluatePaintSet(search, region, paints);
+/** Evaluates each candidate of the beams that can still rank. */
+export function evaluateBeams(search, region, beams) {
+  for (const { nearest } of beams) {
+    for (const candidate of nearest.items) {
+      const rank = estimateRank(search.target, region, candidate);
+      if (canEnterRanking(search.ranking, rank)) {
+        evaluatePaintSet(search, region, getPointPaints(candidate.points));
+      }
     }
   }
 }

@@ -40,7 +40,7 @@ function findExtremePaint(model, paints, direction) {
   return extremePaint;
 }
 
-function mixFace(face) {
+export function mixFace(face) {
   const percents = face.weights.map(weight => weight * 100);
   return mixLogColors(getPointPaints(face.points), percents);
 }
@@ -112,6 +112,5 @@ export function minimizeDeltaE(target, paints, initialModel) {
       isSimplex ? paints : getPointPaints(face.points),
     );
   }
-  const residual = calculateResidual(target, mixFace(face));
-  return { model, face, deltaE: calculateLength(residual) };
+  return { model, face };
 }

@@ -10,7 +10,7 @@ import { calculateDotProduct } from './vector';
 
 export const DELTA_E_STEP = 0.1;
 // Allowance for the error of a linear model within its trust radius.
-const MODEL_TOLERANCE = 0.03;
+export const MODEL_TOLERANCE = 0.03;
 const MAX_EVALUATION_COUNT = 1000;
 
 /** Restricts the enumeration to mixes that can display a lower deltaE than `deltaE`. */

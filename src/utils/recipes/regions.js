@@ -1,8 +1,14 @@
 'worklet';
 
 import { createLinearModelAt, projectPaints } from './linearModel';
-import { calculateLogDistance, minimizeDeltaE } from './minimizeDeltaE';
+import {
+  calculateLogDistance,
+  minimizeDeltaE,
+  mixFace,
+} from './minimizeDeltaE';
 import { findNearestPaints } from './paintGroups';
+import { calculateResidual } from './target';
+import { calculateLength } from './vector';
 
 // Up to this deltaE, a local minimum is taken to be the only one.
 const MAX_UNIMODAL_DELTA_E = 2;
@@ -11,7 +17,9 @@ const RESTART_COUNT = 4;
 const MIN_REGION_SEPARATION = 0.4;
 
 function createRegion(target, paints, initialModel) {
-  const { model, face, deltaE } = minimizeDeltaE(target, paints, initialModel);
+  const { model, face } = minimizeDeltaE(target, paints, initialModel);
+  // face.distance is only an estimate where the descent has stalled.
+  const deltaE = calculateLength(calculateResidual(target, mixFace(face)));
   return {
     paints,
     model,

@@ -6,7 +6,7 @@ import { listRatios, visitCombinations } from './combinatorics';
 import { addToRanking, getTopEntries } from './ranking';
 
 // Below this deltaE, the linear model has already found the best ratio of each subset.
-const MIN_UNCERTAIN_DELTA_E = 1;
+const MIN_UNCERTAIN_DELTA_E_BY_SIZE = { 2: 0.1, 3: 3 };
 
 /** Tries every whole percent of 2 or 3 paints, and ranks the best. */
 export function rankBestRatio({ target, ranking }, paints) {
@@ -16,8 +16,12 @@ export function rankBestRatio({ target, ranking }, paints) {
 }
 
 /** Ranking a subset evicts any superset that does no better. */
-function rankSubsets(search, paints) {
-  for (let size = 2; size < paints.length; size++) {
+function rankSubsets(search, { paints, deltaE }) {
+  for (
+    let size = 2;
+    size < paints.length && deltaE >= MIN_UNCERTAIN_DELTA_E_BY_SIZE[size];
+    size++
+  ) {
     visitCombinations(paints, size, subset => rankBestRatio(search, subset));
   }
 }
@@ -26,12 +30,9 @@ function rankSubsets(search, paints) {
 export function removeRedundantRecipes(search) {
   const checkedEntries = new Set();
   const findUncheckedEntry = () =>
-    getTopEntries(search.ranking).find(
-      entry =>
-        entry.deltaE >= MIN_UNCERTAIN_DELTA_E && !checkedEntries.has(entry),
-    );
+    getTopEntries(search.ranking).find(entry => !checkedEntries.has(entry));
   for (let entry = findUncheckedEntry(); entry; entry = findUncheckedEntry()) {
     checkedEntries.add(entry);
-    rankSubsets(search, entry.paints);
+    rankSubsets(search, entry);
   }
 }

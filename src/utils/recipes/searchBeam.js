@@ -1,7 +1,7 @@
 'worklet';
 
-import { addToBeam, createBeam, selectParents } from './beam';
-import { evaluateCandidates } from './evaluateCandidates';
+import { addToBeam, createBeams, selectParents } from './beam';
+import { evaluateBeams } from './evaluateCandidates';
 import { countMissingPaints, getPointPaints } from './paintGroups';
 import { getRegionPoints } from './regions';
 import { shouldStop } from './searchControl';
@@ -12,18 +12,17 @@ import { calculateDotProduct, ORIGIN } from './vector';
 const MIN_SQUARED_HEIGHT = 1e-6;
 
 /** Adds parent + point to the beam, unless one of the parent's paints would get no weight. */
-function addExtension(beam, parent, axes, point, weight, distance) {
+function addExtension(beam, parent, axes, point, weight, squaredDistance) {
   const weights = solveAffineWeights(axes, point);
-  let meanDistance = weight * point.distance;
+
   for (let index = 0; index < weights.length; index++) {
     weights[index] = parent.weights[index] - weight * weights[index];
     if (weights[index] <= 0) {
       return;
     }
-    meanDistance += weights[index] * parent.points[index].distance;
   }
   weights.push(weight);
-  addToBeam(beam, parent.points, point, weights, distance, meanDistance);
+  addToBeam(beam, parent.points, point, weights, squaredDistance);
 }
 
 /**
@@ -53,8 +52,7 @@ function extendCandidate(parent, points, beams) {
     const remainder = squaredDistance - (gain * gain) / squaredHeight;
     const beam = beams[missingCount + point.paint.missingCount];
     if (remainder < beam.squaredRadius && squaredHeight > MIN_SQUARED_HEIGHT) {
-      const distance = remainder > 0 ? Math.sqrt(remainder) : 0;
-      addExtension(beam, parent, axes, point, gain / squaredHeight, distance);
+      addExtension(beam, parent, axes, point, gain / squaredHeight, remainder);
     }
   }
 }
@@ -74,12 +72,9 @@ function selectSingleParents(region, width) {
   }));
 }
 
-/** Returns one beam per number of missing paints, so that owned paints are never crowded out. */
 function growBeams(search, region, parents, paintCount, width) {
   const hasNextLevel = paintCount < search.maxPaintCount;
-  const beams = Array.from({ length: paintCount + 1 }, () =>
-    createBeam(region, width, hasNextLevel),
-  );
+  const beams = createBeams(region, paintCount, hasNextLevel ? width : 0);
   for (const parent of parents) {
     if (!shouldStop(search)) {
       extendCandidate(parent, region.points, beams);
@@ -96,7 +91,5 @@ export function searchBeam(search, region, paintCount, width) {
   }
   const parents = selectParents(region.beams);
   region.beams = growBeams(search, region, parents, paintCount, width);
-  for (const { nearest } of region.beams) {
-    evaluateCandidates(search, region, nearest.items);
-  }
+  evaluateBeams(search, region, region.beams);
 }

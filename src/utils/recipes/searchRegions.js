@@ -50,13 +50,13 @@ function searchRegion(search, region, paintCount, beamBudget) {
 }
 
 /**
- * Adds each nearby paint to the best recipe. One that does not help at
+ * Adds each nearby paint to the best recipe, if that is a pair. One that does not help at
  * continuous weights can still fill the gap between two whole percents.
  */
 function searchAdditions(search, regions) {
   const { ranking, maxPaintCount } = search;
   const { paints, deltaE } = ranking[0];
-  if (deltaE === 0 || paints.length === maxPaintCount) {
+  if (deltaE === 0 || paints.length > 2 || maxPaintCount === 2) {
     return;
   }
   const region = regions.find(({ paints: group }) => group.includes(paints[0]));
