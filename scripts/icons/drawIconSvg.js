@@ -1,12 +1,11 @@
 import { CHIP_FAN } from '../../src/utils/brand/chipFan';
 
-const { chip, chips, pivot } = CHIP_FAN;
+const { chipPath, chips, pivot } = CHIP_FAN;
 // Wider than the outline on the Paywall, so that the chips stay distinct at launcher size.
 const GAP_WIDTH = 3.5;
 
 function drawChip(angle, attributes) {
-  return `<rect x="${chip.x}" y="${chip.y}" width="${chip.width}" height="${chip.height}"
-    rx="${chip.cornerRadius}" transform="rotate(${angle} ${pivot.x} ${pivot.y})" ${attributes} />`;
+  return `<path d="${chipPath}" transform="rotate(${angle} ${pivot.x} ${pivot.y})" ${attributes} />`;
 }
 
 /** Draws one chip with the later chips and the rivet cut out, so the gaps are transparent. */

@@ -1,10 +1,10 @@
-import Svg, { Circle, Rect } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme';
 import { CHIP_FAN } from '../../utils/brand/chipFan';
 
 export function ChipFan({ width = CHIP_FAN.width }) {
   const { colors } = useTheme();
-  const { chip, pivot } = CHIP_FAN;
+  const { pivot } = CHIP_FAN;
 
   return (
     <Svg
@@ -14,13 +14,9 @@ export function ChipFan({ width = CHIP_FAN.width }) {
       viewBox={`0 0 ${CHIP_FAN.width} ${CHIP_FAN.height}`}
     >
       {CHIP_FAN.chips.map(({ hex, angle }) => (
-        <Rect
+        <Path
           key={hex}
-          x={chip.x}
-          y={chip.y}
-          width={chip.width}
-          height={chip.height}
-          rx={chip.cornerRadius}
+          d={CHIP_FAN.chipPath}
           fill={hex}
           stroke={colors.background}
           strokeWidth={CHIP_FAN.outlineWidth}

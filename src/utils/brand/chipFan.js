@@ -1,12 +1,14 @@
 /**
- * The app's mark: paint chips that share one rectangle and rotate about one pivot.
+ * The app's mark: paint chips that share one outline and rotate about one pivot.
  * The Paywall and the app icons are drawn from this geometry.
  */
 export const CHIP_FAN = {
   width: 220,
   height: 160,
   pivot: { x: 110, y: 134 },
-  chip: { x: 88, y: 6, width: 44, height: 146, cornerRadius: 11 },
+  // Rounded at the top, and a semicircle around the pivot at the bottom.
+  chipPath:
+    'M99 6h22a11 11 0 0 1 11 11v117a22 22 0 0 1-44 0V17A11 11 0 0 1 99 6z',
   outlineWidth: 2.5,
   rivetRadius: 5,
   chips: [
