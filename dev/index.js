@@ -2,6 +2,7 @@ import { AppRegistry, TextInput } from 'react-native';
 import { name as appName } from '../app.json';
 import { App } from '../src/App';
 import { cancelClickAfterDrag } from './cancelClickAfterDrag';
+import { emulateTextScale } from './emulateTextScale';
 import { createPreviewServices } from './services/createPreviewServices';
 
 // BottomSheetTextInput calls this on blur; react-native-web has it under an older name.
@@ -9,7 +10,12 @@ TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
 cancelClickAfterDrag();
 
-const services = createPreviewServices(new URLSearchParams(location.search));
+const query = new URLSearchParams(location.search);
+if (query.has('textScale')) {
+  emulateTextScale(Number(query.get('textScale')));
+}
+
+const services = createPreviewServices(query);
 
 function Root() {
   return <App services={services} />;

@@ -1,17 +1,16 @@
 import path from 'node:path';
 import { openPreviewPage, PHONE_VIEWPORTS } from '../browser/openPreviewPage';
-import { scaleText } from './scaleText';
 
 const ANIMATION_WAIT_MS = 700;
 
 async function captureVariants(
   page,
   sceneName,
-  { language, themes, widths, textScale, outputDirectory },
+  { language, themes, widths, outputDirectory },
 ) {
   for (const width of widths) {
     await page.setViewportSize(PHONE_VIEWPORTS[width]);
-    await scaleText(page, textScale);
+
     await page.waitForTimeout(ANIMATION_WAIT_MS);
     for (const theme of themes) {
       await page.emulateMedia({ colorScheme: theme });
@@ -33,7 +32,7 @@ async function captureVariants(
 export async function captureScene(browser, scene, settings) {
   const app = await openPreviewPage(browser, {
     ...settings,
-    query: scene.query,
+    query: `${scene.query ?? ''}&textScale=${settings.textScale}`,
   });
   try {
     await app.page.locator('#status').waitFor({ state: 'detached' });
