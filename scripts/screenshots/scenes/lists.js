@@ -74,7 +74,7 @@ export const scenes = [
     async prepare(app) {
       await openCustomColor(app, 'Zaku green');
       await app.press(app.t('customColors.rename'));
-      await app.fill(app.t('customColors.name'), '');
+      await app.fill(app.t('saveColor.name'), '');
     },
   },
   createSegmentScene('statistics', 'statistics', 'data=sample&premium'),

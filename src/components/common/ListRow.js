@@ -4,6 +4,7 @@ import { SPACING } from '../../utils/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { WrappingRow } from './WrappingRow';
 
 /**
  * A labelled row in a Card. With `onPress` it is a button that ends in a chevron, unless
@@ -22,6 +23,11 @@ export function ListRow({
 }) {
   const Container = onPress ? Touchable : View;
   const hasChevron = Boolean(onPress) && trailing === undefined;
+  const valueText = Boolean(value) && (
+    <AppText color="textSecondary" style={styles.value}>
+      {value}
+    </AppText>
+  );
 
   return (
     <Container
@@ -30,7 +36,11 @@ export function ListRow({
       {...containerProps}
     >
       {icon && <Icon icon={icon} color={color} />}
-      <View style={styles.content}>
+      <WrappingRow
+        minWidth={96}
+        trailing={trailing ?? valueText}
+        style={styles.content}
+      >
         <View style={styles.labels}>
           <AppText color={color}>{label}</AppText>
           {Boolean(description) && (
@@ -39,13 +49,7 @@ export function ListRow({
             </AppText>
           )}
         </View>
-        {Boolean(value) && (
-          <AppText color="textSecondary" style={styles.value}>
-            {value}
-          </AppText>
-        )}
-        {trailing}
-      </View>
+      </WrappingRow>
       {hasChevron && (
         <Icon icon={ChevronRight} size={18} color="textSecondary" />
       )}
@@ -62,13 +66,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.md,
-  },
-  labels: { flexGrow: 1, flexBasis: 96, paddingVertical: SPACING.xs },
-  value: { flexShrink: 1 },
+  content: { flex: 1 },
+  labels: { flex: 1, paddingVertical: SPACING.xs },
+  value: { flexShrink: 1, textAlign: 'right' },
 });

@@ -1,41 +1,39 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePaintLabels } from '../../hooks/usePaintLabels';
-import { SPACING } from '../../utils/theme';
 import { AppText } from './AppText';
 
 /**
- * A paint's code and name above its brand and solvent. `badge` sits to the right of them, and
- * wraps below when space runs out.
+ * A paint's code and name above its brand and solvent. The second line starts with
+ * `status` (`{label, color}`), which defaults to "Owned" when `isOwned`.
  */
-export function PaintLabel({ paint, subtitle, badge }) {
+export function PaintLabel({ paint, subtitle, isOwned = false, status }) {
   const { getName, getSubtitle } = usePaintLabels();
+  const { t } = useTranslation();
+  const prefix =
+    status || (isOwned && { label: t('paint.owned'), color: 'success' });
 
   return (
     <View style={styles.label}>
-      <View style={styles.texts}>
-        <AppText numberOfLines={3}>
-          {Boolean(paint?.code) && (
-            <AppText variant="bodyStrong">{paint.code} </AppText>
-          )}
-          {getName(paint)}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {subtitle ?? getSubtitle(paint)}
-        </AppText>
-      </View>
-      {badge}
+      <AppText>
+        {Boolean(paint?.code) && (
+          <AppText variant="bodyStrong">{paint.code} </AppText>
+        )}
+        {getName(paint)}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {prefix && (
+          <AppText variant="captionStrong" color={prefix.color}>
+            {prefix.label}
+          </AppText>
+        )}
+        {prefix && ' · '}
+        {subtitle ?? getSubtitle(paint)}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  label: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
-  },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  label: { flex: 1 },
 });

@@ -20,11 +20,13 @@ export function PaintMatchList({ matches }) {
         <PaintRow
           key={index}
           paint={paint}
-          badge={ownedPaintIds.has(paint.id) && <OwnershipBadge isOwned />}
           value={
-            <AppText variant="label" color="textSecondary" isTabular>
-              {t('color.deltaE', { deltaE })}
-            </AppText>
+            <>
+              <AppText variant="label" color="textSecondary" isTabular>
+                {t('color.deltaE', { deltaE })}
+              </AppText>
+              {ownedPaintIds.has(paint.id) && <OwnershipBadge isOwned />}
+            </>
           }
           onPress={() => openPaintDetail(paint.id)}
         />

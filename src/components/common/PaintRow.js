@@ -3,16 +3,19 @@ import { SPACING } from '../../utils/theme';
 import { PaintLabel } from './PaintLabel';
 import { Swatch } from './Swatch';
 import { Touchable } from './Touchable';
+import { WrappingRow } from './WrappingRow';
 
 /**
- * A paint in a list. `badge` and `value` are part of the pressable area and of its spoken
+ * A paint in a list. `value` and `swatchBadge` are part of the pressable area and of its spoken
  * label. `leading` and `trailing` lie outside it, for controls of their own.
  */
 export function PaintRow({
   paint,
   subtitle,
-  badge,
+  isOwned,
+  status,
   value,
+  swatchBadge,
   leading,
   trailing,
   isCompact = false,
@@ -20,6 +23,7 @@ export function PaintRow({
   ...contentProps
 }) {
   const Content = onPress ? Touchable : View;
+  const swatchSize = isCompact ? 36 : 44;
 
   return (
     <View style={styles.row}>
@@ -30,12 +34,24 @@ export function PaintRow({
         style={[styles.content, isCompact && styles.compactContent]}
         {...contentProps}
       >
-        <Swatch paint={paint} size={isCompact ? 36 : 44} />
-        <PaintLabel paint={paint} subtitle={subtitle} badge={!value && badge} />
-        {Boolean(value) && (
-          <View style={styles.value}>
-            {value}
-            {badge}
+        <Swatch paint={paint} size={swatchSize} />
+        <WrappingRow
+          minWidth={72}
+          trailing={Boolean(value) && <View style={styles.value}>{value}</View>}
+          style={styles.texts}
+        >
+          <PaintLabel
+            paint={paint}
+            subtitle={subtitle}
+            isOwned={isOwned}
+            status={status}
+          />
+        </WrappingRow>
+        {Boolean(swatchBadge) && (
+          <View
+            style={[styles.swatchBadge, { width: swatchSize + 2 * SPACING.md }]}
+          >
+            {swatchBadge}
           </View>
         )}
       </Content>
@@ -58,6 +74,15 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
-  value: { alignItems: 'flex-end', gap: 2 },
   compactContent: { paddingVertical: 6 },
+  texts: { flex: 1 },
+  value: { alignItems: 'flex-end', gap: 2 },
+  swatchBadge: {
+    position: 'absolute',
+    top: SPACING.xxl,
+    bottom: 0,
+    left: -SPACING.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -1,21 +1,14 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenPaintDetail } from '../../hooks/useOpenPaintDetail';
 import { useOwnedPaintActions } from '../../hooks/useOwnedPaintActions';
 import { TILE_GAP } from '../../utils/inventory/calculateGridLayout';
-import { SCREEN_MARGIN, SPACING } from '../../utils/theme';
+import { SPACING } from '../../utils/theme';
+import { AnimatedList } from '../common/AnimatedList';
 import { SectionHeader } from '../common/SectionHeader';
 import { InventoryRow } from './InventoryRow';
 import { PaintTile } from './PaintTile';
-
-// By default FlashList follows the first visible item, which would scroll away after a sort.
-const CONTENT_POSITION_OPTIONS = { disabled: true };
-
-const getItemKey = item => item.key;
-const getItemType = item => item.type;
 
 function GroupHeader({ groupKind, groupKey, isFirst }) {
   const { t } = useTranslation();
@@ -35,17 +28,11 @@ function GroupHeader({ groupKind, groupKey, isFirst }) {
 
 /** Shows the result of buildListItems. It scrolls to the top when `viewKey` changes. */
 export function InventoryList({ items, tileSize, viewKey }) {
-  const listRef = useRef(null);
   const openPaintDetail = useOpenPaintDetail();
   const { stepQuantity, confirmDeletion } = useOwnedPaintActions();
 
-  useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [viewKey]);
-
-  const renderItem = useCallback(
-    ({ item, index }) => {
+  const renderRow = useCallback(
+    (item, index) => {
       if (item.type === 'header') {
         return (
           <GroupHeader
@@ -85,26 +72,10 @@ export function InventoryList({ items, tileSize, viewKey }) {
     [confirmDeletion, openPaintDetail, stepQuantity, tileSize],
   );
 
-  return (
-    <View style={styles.list}>
-      <FlashList
-        ref={listRef}
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
-        maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      />
-    </View>
-  );
+  return <AnimatedList rows={items} renderRow={renderRow} viewKey={viewKey} />;
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1, marginHorizontal: -SCREEN_MARGIN },
-  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xl },
   firstHeader: { paddingTop: 0 },
   header: { paddingTop: SPACING.lg },
   tileRow: { flexDirection: 'row', gap: TILE_GAP, paddingBottom: TILE_GAP },

@@ -13,19 +13,8 @@ import { PaintRow } from '../common/PaintRow';
 import { Stepper } from '../common/Stepper';
 import { SwipeToDelete } from '../common/SwipeToDelete';
 
-const SWATCH_SIZE = 44;
 // Above this text size the name needs the whole width, and the stepper moves below it.
 const MAX_INLINE_FONT_SCALE = 1.3;
-
-// The badge overlays the swatch. Beside the name it would rewrap the row and move the stepper.
-function OutBadge() {
-  const { t } = useTranslation();
-  return (
-    <View style={styles.badge}>
-      <Badge label={t('paint.out')} tone="warning" />
-    </View>
-  );
-}
 
 /** Selects its own quantity, so that a stepper tap re-renders no other row. */
 export const InventoryRow = memo(function InventoryRow({
@@ -63,7 +52,12 @@ export const InventoryRow = memo(function InventoryRow({
             <PaintRow
               paint={paint}
               subtitle={paint ? undefined : catalogId}
-              value={quantity === 0 && <OutBadge />}
+              // Beside the name, the badge would rewrap the row and move the stepper.
+              swatchBadge={
+                quantity === 0 && (
+                  <Badge label={t('paint.out')} tone="warning" />
+                )
+              }
               onPress={() => onOpen(catalogId)}
               trailing={!isStacked && stepper}
               {...deleteActionProps}
@@ -77,16 +71,6 @@ export const InventoryRow = memo(function InventoryRow({
 });
 
 const styles = StyleSheet.create({
-  badge: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: -SPACING.md,
-    width: SWATCH_SIZE + 2 * SPACING.md,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingTop: SPACING.xxl,
-  },
   stepperLine: {
     alignItems: 'flex-end',
     paddingHorizontal: SPACING.md,

@@ -14,14 +14,16 @@ import {
 } from '../../redux/customColorsSlice';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
+import { NameDialog } from '../common/NameDialog';
 import { NoteField } from '../common/NoteField';
+import { RecipeRow } from '../common/RecipeRow';
 import { Screen } from '../common/Screen';
+import { Section } from '../common/Section';
 import { CustomColorActions } from './customColors/CustomColorActions';
 import { CustomColorSwatch } from './customColors/CustomColorSwatch';
-import { IngredientList } from './customColors/IngredientList';
-import { RenameDialog } from './customColors/RenameDialog';
 
 export function CustomColorScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -33,6 +35,13 @@ export function CustomColorScreen({ navigation, route }) {
   const deleteColor = useDeleteCustomColor();
   const { shareCustomColor } = useShareAsText();
   const [isRenaming, setIsRenaming] = useState(false);
+
+  function changeColor(changes, options) {
+    return commitChange(
+      updateCustomColor({ id: customColorId, changes }),
+      options,
+    );
+  }
 
   function handleDeletePress() {
     navigation.goBack();
@@ -75,14 +84,15 @@ export function CustomColorScreen({ navigation, route }) {
       <AppText role="heading" variant="subtitle">
         {color.name}
       </AppText>
-      <IngredientList components={color.components} />
+      <Section title={t('customColors.ingredients')}>
+        <Card>
+          {color.components.map(component => (
+            <RecipeRow key={component.catalogId} {...component} />
+          ))}
+        </Card>
+      </Section>
       <CustomColorActions color={color} />
-      <NoteField
-        note={color.note}
-        onSave={note =>
-          commitChange(updateCustomColor({ id: color.id, changes: { note } }))
-        }
-      />
+      <NoteField note={color.note} onSave={note => changeColor({ note })} />
       <Button
         icon={Trash}
         label={t('customColors.delete')}
@@ -90,7 +100,18 @@ export function CustomColorScreen({ navigation, route }) {
         onPress={handleDeletePress}
       />
       {isRenaming && (
-        <RenameDialog color={color} onClose={() => setIsRenaming(false)} />
+        <NameDialog
+          title={t('customColors.rename')}
+          hex={color.hex}
+          initialName={color.name}
+          onSave={name =>
+            changeColor(
+              { name },
+              { message: t('customColors.renamed'), canUndo: true },
+            )
+          }
+          onClose={() => setIsRenaming(false)}
+        />
       )}
     </Screen>
   );

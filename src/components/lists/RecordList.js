@@ -1,15 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsPremium } from '../../redux/purchaseSlice';
 import { FREE_LIMITS } from '../../utils/records/limits';
 import { SPACING } from '../../utils/theme';
+import { AnimatedList } from '../common/AnimatedList';
 import { AppText } from '../common/AppText';
 import { CardItem } from '../common/CardItem';
 
 /** A virtualized card of rows below their count, which free users see against the limit `limitName`. */
-export function RecordList({ records, limitName, getKey, renderRow }) {
+export function RecordList({ records, limitName, getKey, renderRecord }) {
   const { t } = useTranslation();
   const isPremium = useSelector(selectIsPremium);
   const count = records.length;
@@ -19,23 +20,28 @@ export function RecordList({ records, limitName, getKey, renderRow }) {
         used: count,
         limit: FREE_LIMITS[limitName],
       });
+  const rows = useMemo(
+    () =>
+      records.map((record, index) => ({
+        key: getKey(record),
+        record,
+        isFirst: index === 0,
+        isLast: index === records.length - 1,
+      })),
+    [getKey, records],
+  );
 
   return (
-    <FlashList
-      data={records}
-      keyExtractor={getKey}
-      // With this enabled, a record added at the top would appear above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
+    <AnimatedList
+      rows={rows}
       ListHeaderComponent={
         <AppText variant="caption" color="textSecondary" style={styles.count}>
           {countText}
         </AppText>
       }
-      renderItem={({ item, index }) => (
-        <CardItem isFirst={index === 0} isLast={index === count - 1}>
-          {renderRow(item)}
+      renderRow={({ record, isFirst, isLast }) => (
+        <CardItem isFirst={isFirst} isLast={isLast}>
+          {renderRecord(record)}
         </CardItem>
       )}
     />
@@ -43,6 +49,5 @@ export function RecordList({ records, limitName, getKey, renderRow }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACING.xl },
   count: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
 });

@@ -1,4 +1,4 @@
-import Palette from 'lucide-react-native/icons/palette';
+import PaintBucket from 'lucide-react-native/icons/paint-bucket';
 import { useTranslation } from 'react-i18next';
 import { useMixGetter, useMixSelector } from '../../hooks/useMixSelector';
 import { useOpenResults } from '../../hooks/useOpenResults';
@@ -13,7 +13,7 @@ export function MakeWithMyPaintsButton() {
   return (
     <Button
       variant="secondary"
-      icon={Palette}
+      icon={PaintBucket}
       label={t('common.makeWithMyPaints')}
       disabled={!hasColor}
       onPress={() => openResults({ hex: getMix().hex }, { isOwnedOnly: true })}

@@ -29,7 +29,6 @@ export function SaveMixDialog({ onClose }) {
   if (!openedColor || isSavingAsNew) {
     return (
       <SaveColorDialog
-        isOpen
         color={{ hex, components }}
         onSaved={() => dispatch(detachCustomColor())}
         onClose={onClose}

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { convertUserPaint } from '../../utils/catalog/convertUserPaint';
+import { ColorField } from '../common/ColorField';
 import { Swatch } from '../common/Swatch';
-import { TextField } from '../common/TextField';
 
-/** A HEX or RGB field with a live swatch. A half-typed color is no error until the field is left. */
+/** A HEX or RGB field with a live swatch.  */
 export function PaintColorField({
   ref,
   draft,
@@ -14,22 +13,15 @@ export function PaintColorField({
   onChangeText,
 }) {
   const { t } = useTranslation();
-  const [hasBlurred, setHasBlurred] = useState(false);
-  const isEmpty = error === 'empty';
-  const isErrorShown = error && (hasSubmitted || (hasBlurred && !isEmpty));
-  const errorKey = isEmpty
-    ? 'userPaint.colorRequired'
-    : `color.inputError.${error}`;
 
   return (
-    <TextField
+    <ColorField
       ref={ref}
       label={t('userPaint.color')}
       hint={t('userPaint.colorHint')}
-      error={isErrorShown && t(errorKey)}
+      error={hasSubmitted && error && t('userPaint.colorRequired')}
       value={draft.colorText}
-      autoCapitalize="characters"
-      autoCorrect={false}
+
       leading={
         <Swatch
           paint={hex && convertUserPaint({ ...draft, hex })}
@@ -38,7 +30,6 @@ export function PaintColorField({
         />
       }
       onChangeText={onChangeText}
-      onBlur={() => setHasBlurred(true)}
     />
   );
 }

@@ -75,7 +75,7 @@ export function PaintBrowser({
       ) : (
         <PickerList
           paints={results}
-          scrollResetKey={JSON.stringify([deferredQuery, filters])}
+          viewKey={JSON.stringify([deferredQuery, filters])}
           header={
             <ResultSummary
               results={results}

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -8,17 +7,15 @@ import { useOpenPaintDetail } from '../../hooks/useOpenPaintDetail';
 import { selectOwnedPaintIds } from '../../redux/ownedPaintsSlice';
 import { SPACING } from '../../utils/theme';
 import { Button } from '../common/Button';
+import { VirtualList } from '../common/VirtualList';
 import { PickerRow } from './PickerRow';
-
-// By default the list follows a visible row to its new index, and so skips the best matches.
-const POSITION_OPTIONS = { disabled: true };
 
 const getPaintId = paint => paint.id;
 
-/** The virtualized results. It scrolls to the top whenever `scrollResetKey` changes. */
+/** The virtualized results. It scrolls to the top whenever `viewKey` changes. */
 export function PickerList({
   paints,
-  scrollResetKey,
+  viewKey,
   header,
   selectedIds,
   excludedIds,
@@ -26,23 +23,17 @@ export function PickerList({
   onCreatePaint,
 }) {
   const { t } = useTranslation();
-  const listRef = useRef(null);
+
   const openPaintDetail = useOpenPaintDetail();
   const ownedPaintIds = useSelector(selectOwnedPaintIds);
   const excludedIdSet = useMemo(() => new Set(excludedIds), [excludedIds]);
 
-  useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
-
   return (
-    <FlashList
-      ref={listRef}
+    <VirtualList
+      viewKey={viewKey}
       data={paints}
       keyExtractor={getPaintId}
-      maintainVisibleContentPosition={POSITION_OPTIONS}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+
       ListHeaderComponent={header}
       ListFooterComponent={
         <Button

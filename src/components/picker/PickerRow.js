@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePaintLabels } from '../../hooks/usePaintLabels';
 import { SPACING } from '../../utils/theme';
-import { AppText } from '../common/AppText';
 import { CardItem } from '../common/CardItem';
 import { CheckMark } from '../common/CheckMark';
 import { IconButton } from '../common/IconButton';
@@ -23,19 +22,8 @@ export const PickerRow = memo(function PickerRow({
   onOpenDetail,
 }) {
   const { t } = useTranslation();
-  const { getTitle, getSubtitle } = usePaintLabels();
+  const { getTitle } = usePaintLabels();
   const isCheckbox = isChecked !== undefined;
-
-  const description = isExcluded
-    ? t('picker.alreadyChosen')
-    : getSubtitle(paint);
-  // Beside a checkbox, a badge would leave too little room for the name.
-  const ownedLabel = isOwned && isCheckbox && (
-    <AppText variant="captionStrong" color="success">
-      {t('paint.owned')}
-      {' · '}
-    </AppText>
-  );
 
   return (
     <CardItem isFirst={isFirst} isLast={isLast}>
@@ -44,14 +32,16 @@ export const PickerRow = memo(function PickerRow({
         role={isCheckbox ? 'checkbox' : 'button'}
         aria-checked={isChecked}
         disabled={isExcluded}
-        subtitle={
-          <>
-            {ownedLabel}
-            {description}
-          </>
+        subtitle={isExcluded ? t('picker.alreadyChosen') : undefined}
+        // Beside a checkbox, a badge would leave too little room for the name.
+        isOwned={isOwned && isCheckbox}
+        value={
+          isCheckbox ? (
+            <CheckMark isChecked={isChecked} />
+          ) : (
+            isOwned && <OwnershipBadge isOwned />
+          )
         }
-        badge={isOwned && !isCheckbox && <OwnershipBadge isOwned />}
-        value={isCheckbox && <CheckMark isChecked={isChecked} />}
         trailing={
           <IconButton
             icon={Info}

@@ -53,14 +53,15 @@ export function RecipeList({ target, poolOptions, search, onRepeat }) {
           { count: search.pool.length },
         )}
       </AppText>
-      <SaveColorDialog
-        isOpen={colorToSave !== null}
-        color={colorToSave}
-        suggestedName={
-          target.label && truncateText(target.label, MAX_NAME_LENGTH)
-        }
-        onClose={() => setColorToSave(null)}
-      />
+      {colorToSave && (
+        <SaveColorDialog
+          color={colorToSave}
+          suggestedName={
+            target.label && truncateText(target.label, MAX_NAME_LENGTH)
+          }
+          onClose={() => setColorToSave(null)}
+        />
+      )}
     </>
   );
 }

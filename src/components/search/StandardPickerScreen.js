@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useServices } from '../../hooks/useServices';
 import {
@@ -15,7 +14,6 @@ import {
   STANDARD_SYSTEM_NAMES,
   STANDARD_SYSTEMS,
 } from '../../utils/standards/standardLabels';
-import { SPACING } from '../../utils/theme';
 import { Button } from '../common/Button';
 import { CardItem } from '../common/CardItem';
 import { Chip } from '../common/Chip';
@@ -23,6 +21,7 @@ import { ChipGroup } from '../common/ChipGroup';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
 import { SearchField } from '../common/SearchField';
+import { VirtualList } from '../common/VirtualList';
 import { StandardRow } from './StandardRow';
 
 export function StandardPickerScreen({ navigation }) {
@@ -91,13 +90,10 @@ export function StandardPickerScreen({ navigation }) {
           </EmptyState>
         </ScrollView>
       ) : (
-        <FlashList
-          key={`${system} ${query}`}
+        <VirtualList
+          viewKey={`${system} ${query}`}
           data={matches}
           keyExtractor={getStandardId}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={styles.list}
           renderItem={({ item, index }) => (
             <CardItem
               isFirst={index === 0}
@@ -111,7 +107,3 @@ export function StandardPickerScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingBottom: SPACING.xl },
-});

@@ -5,6 +5,8 @@ import { RecordList } from '../RecordList';
 import { CustomColorRow } from './CustomColorRow';
 import { CustomColorsEmptyState } from './CustomColorsEmptyState';
 
+const getColorId = color => color.id;
+
 export function CustomColorList() {
   const customColors = useSelector(selectCustomColors);
   const newestFirstColors = useMemo(
@@ -20,8 +22,8 @@ export function CustomColorList() {
     <RecordList
       records={newestFirstColors}
       limitName="customColors"
-      getKey={color => color.id}
-      renderRow={color => <CustomColorRow color={color} />}
+      getKey={getColorId}
+      renderRecord={color => <CustomColorRow color={color} />}
     />
   );
 }

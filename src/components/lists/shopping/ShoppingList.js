@@ -6,6 +6,8 @@ import { MarkCheckedBoughtButton } from './MarkCheckedBoughtButton';
 import { ShoppingEmptyState } from './ShoppingEmptyState';
 import { ShoppingRow } from './ShoppingRow';
 
+const getCatalogId = catalogId => catalogId;
+
 export function ShoppingList() {
   const catalogIds = useSortedShoppingIds();
   const [expandedItemId, setExpandedItemId] = useState(null);
@@ -19,8 +21,8 @@ export function ShoppingList() {
       <RecordList
         records={catalogIds}
         limitName="shoppingItems"
-        getKey={catalogId => catalogId}
-        renderRow={catalogId => (
+        getKey={getCatalogId}
+        renderRecord={catalogId => (
           <ShoppingRow
             catalogId={catalogId}
             expandedItemId={expandedItemId}

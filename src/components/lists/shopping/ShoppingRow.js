@@ -9,9 +9,7 @@ import { useShoppingActions } from '../../../hooks/useShoppingActions';
 import { selectOwnedPaintIds } from '../../../redux/ownedPaintsSlice';
 import { selectShoppingItems } from '../../../redux/shoppingItemsSlice';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../utils/theme';
-import { Badge } from '../../common/Badge';
 import { CheckMark } from '../../common/CheckMark';
-import { OwnershipBadge } from '../../common/OwnershipBadge';
 import { PaintRow } from '../../common/PaintRow';
 import { SwipeToDelete } from '../../common/SwipeToDelete';
 import { Touchable } from '../../common/Touchable';
@@ -61,6 +59,10 @@ export function ShoppingRow({ catalogId, expandedItemId, onExpand }) {
     return null;
   }
   const isExpanded = item.id === expandedItemId;
+  const sourceStatus = item.source !== 'manual' && {
+    label: t(`shopping.source.${item.source}`),
+    color: 'text',
+  };
 
   return (
     <SwipeToDelete itemId={item.id} onDelete={() => deleteItem(catalogId)}>
@@ -69,14 +71,8 @@ export function ShoppingRow({ catalogId, expandedItemId, onExpand }) {
           <PaintRow
             isCompact
             paint={paint}
-            badge={
-              <>
-                {item.source !== 'manual' && (
-                  <Badge label={t(`shopping.source.${item.source}`)} />
-                )}
-                {isOwned && <OwnershipBadge isOwned />}
-              </>
-            }
+            isOwned={isOwned}
+            status={!isOwned && sourceStatus}
             leading={
               <BasketCheckbox
                 paintTitle={paintTitle}

@@ -6,7 +6,6 @@ import { selectOwnedPaintIds } from '../../../redux/ownedPaintsSlice';
 import { SPACING } from '../../../utils/theme';
 import { Button } from '../../common/Button';
 import { CheckMark } from '../../common/CheckMark';
-import { OwnershipBadge } from '../../common/OwnershipBadge';
 import { PaintRow } from '../../common/PaintRow';
 import { Sheet } from '../../common/Sheet';
 
@@ -29,7 +28,7 @@ export function CandidateSheet({ term, isOpen, onChoose, onPick, onClose }) {
             role="radio"
             aria-checked={paint.id === term.paint?.id}
             paint={paint}
-            badge={ownedPaintIds.has(paint.id) && <OwnershipBadge isOwned />}
+            isOwned={ownedPaintIds.has(paint.id)}
             value={<CheckMark isChecked={paint.id === term.paint?.id} />}
             onPress={() => {
               onClose();

@@ -7,8 +7,6 @@ import { useMixPaints } from '../../../hooks/useMixPaints';
 import { usePaintLabels } from '../../../hooks/usePaintLabels';
 import { selectOwnedPaintIds } from '../../../redux/ownedPaintsSlice';
 import { SPACING } from '../../../utils/theme';
-import { Badge } from '../../common/Badge';
-import { OwnershipBadge } from '../../common/OwnershipBadge';
 import { PaintLabel } from '../../common/PaintLabel';
 import { Swatch } from '../../common/Swatch';
 import { Touchable } from '../../common/Touchable';
@@ -26,11 +24,10 @@ export function PaintSlot({ catalogId, canRemove }) {
     selectOwnedPaintIds(state).has(catalogId),
   );
   const title = getTitle(paint);
-  const badge = paint?.isDeleted ? (
-    <Badge label={t('mix.deleted')} tone="warning" />
-  ) : (
-    isOwned && <OwnershipBadge isOwned />
-  );
+  const status = paint?.isDeleted && {
+    label: t('mix.deleted'),
+    color: 'warning',
+  };
 
   return (
     <Animated.View entering={FadeIn} style={styles.slot}>
@@ -41,7 +38,7 @@ export function PaintSlot({ catalogId, canRemove }) {
           style={styles.paint}
         >
           <Swatch paint={paint} size={40} />
-          <PaintLabel paint={paint} badge={badge} />
+          <PaintLabel paint={paint} isOwned={isOwned} status={status} />
         </Touchable>
       </PercentRow>
       <View style={styles.controls}>
@@ -60,6 +57,7 @@ const styles = StyleSheet.create({
     paddingBottom: 2,
   },
   paint: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -1,0 +1,37 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SCREEN_MARGIN, SPACING } from '../../utils/theme';
+
+// By default FlashList follows a visible row to its new index, which hides new rows above it.
+const CONTENT_POSITION_OPTIONS = { disabled: true };
+
+/** A FlashList that fills a screen's body. It scrolls to the top whenever `viewKey` changes. */
+export function VirtualList({ viewKey, ...listProps }) {
+  const listRef = useRef(null);
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [viewKey]);
+
+  return (
+    <View style={styles.list}>
+      <FlashList
+        ref={listRef}
+        maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...listProps}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The list spans the screen, so that its scroll indicator lies in the margin.
+  list: { flex: 1, marginHorizontal: -SCREEN_MARGIN },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xl },
+});
