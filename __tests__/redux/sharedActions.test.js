@@ -120,3 +120,11 @@ test('deleteAllData resets the interface state', async () => {
   await app.commit(deleteAllData());
   expect(app.getState().inventoryView.layout).toBe('list');
 });
+
+test('deleteAllData erases the copies that recovery kept', async () => {
+  const copyKey = 'unreadable/2027-01-09T12:30:00.000Z/v1/ownedPaints';
+  const app = await launchStore();
+  await app.keyValueStore.setItem(copyKey, '[{"note":"Top shelf"');
+  await app.commit(deleteAllData());
+  expect(await app.keyValueStore.getItem(copyKey)).toBe('');
+});

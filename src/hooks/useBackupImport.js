@@ -4,6 +4,7 @@ import { importBackup } from '../redux/sharedActions';
 import { MAX_BACKUP_BYTES } from '../utils/backup/backupFormat';
 import { countMergeChanges, countRecords } from '../utils/backup/countRecords';
 import { parseBackupInSteps } from '../utils/backup/parseBackup';
+import { retainUserPaints } from '../utils/backup/retainUserPaints';
 import { runStepsInSlices } from '../utils/backup/runSteps';
 import { skipUnknownPaints } from '../utils/backup/skipUnknownPaints';
 import { useCommitChange } from './useCommitChange';
@@ -32,11 +33,12 @@ export function useBackupImport() {
       showReadingProgress,
     );
     const deviceRecords = store.getState();
+    const backup = retainUserPaints(parsedBackup, deviceRecords);
     return {
       name: 'preview',
       fileName,
       deviceCounts: countRecords(deviceRecords),
-      ...skipUnknownPaints(parsedBackup, { catalog, deviceRecords }),
+      ...skipUnknownPaints(backup, { catalog, deviceRecords }),
     };
   }
 

@@ -1,4 +1,5 @@
 import { getPurchaseChanges } from '../utils/billing/getPurchaseChanges';
+import { applyChanges } from '../utils/records/editRecords';
 import { commitChange } from './persistence/commitChange';
 import { selectPurchase, setPurchase } from './purchaseSlice';
 
@@ -7,11 +8,8 @@ function saveOutcome(outcome) {
   return async (dispatch, getState, { billing }) => {
     const changes = getPurchaseChanges(outcome);
     const purchase = selectPurchase(getState());
-    const hasChange = Object.keys(changes).some(
-      field => changes[field] !== purchase[field],
-    );
     const isSaved =
-      !hasChange ||
+      applyChanges(purchase, changes) === purchase ||
       (await dispatch(commitChange(setPurchase(changes)))).status === 'saved';
 
     if (outcome.status !== 'purchased') {

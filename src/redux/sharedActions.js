@@ -64,5 +64,8 @@ export const importBackup = createAction('records/importBackup');
 /** Deletes every record and the interface state. Settings and the purchase remain. */
 export const deleteAllData = createAction('records/deleteAllData');
 
-/** The payload is the result of diffRecords. commitChange returns this action as undoAction. */
-export const undoChange = createAction('records/undoChange');
+/** Reverts diffs, the result of diffRecords. commitChange returns this action as undoAction. */
+export const undoChange = createAction(
+  'records/undoChange',
+  (diffs, { isLimitExempt }) => ({ payload: diffs, meta: { isLimitExempt } }),
+);

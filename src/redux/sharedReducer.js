@@ -5,7 +5,7 @@ import {
   updateRecord,
 } from '../utils/records/editRecords';
 import { revertDiffs } from '../utils/records/revertDiffs';
-import { COLLECTION_NAMES } from '../utils/records/schemas';
+import { mapCollections } from '../utils/records/schemas';
 import { createPlainReducer } from './createPlainReducer';
 import {
   addPaintWithBarcode,
@@ -82,12 +82,7 @@ export const sharedReducer = createPlainReducer(null, {
   [createUserPaint.type]: addUserPaint,
   [deleteUserPaint.type]: markUserPaintDeleted,
   [undoChange.type]: revertDiffs,
-  [importBackup.type]: (state, { backup, mode }) => ({
-    ...applyBackup(state, backup, mode),
-    purchase: state.purchase,
-  }),
-  [deleteAllData.type]: state => ({
-    ...state,
-    ...Object.fromEntries(COLLECTION_NAMES.map(name => [name, []])),
-  }),
+  [importBackup.type]: (state, { backup, mode }) =>
+    applyBackup(state, backup, mode),
+  [deleteAllData.type]: state => ({ ...state, ...mapCollections(() => []) }),
 });

@@ -6,6 +6,7 @@ import {
 import {
   addPaintWithBarcode,
   createUserPaint,
+  deleteAllData,
   importBackup,
   markItemsBought,
 } from '../../../src/redux/sharedActions';
@@ -101,6 +102,13 @@ test('undoing a deletion is checked against the limit', async () => {
   const { undoAction } = await app.commit(deleteOwnedPaint('paint-0'));
   await app.commit(addOwnedPaints(['new']));
   expect((await app.commit(undoAction)).status).toBe('limitExceeded');
+});
+
+test('undoing Delete all data restores records above the limit', async () => {
+  const app = await launchWithPaints(40);
+  const { undoAction } = await app.commit(deleteAllData());
+  await app.commit(undoAction);
+  expect(app.getState().ownedPaints).toHaveLength(40);
 });
 
 test('an import ignores the limits', async () => {

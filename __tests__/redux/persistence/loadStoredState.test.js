@@ -97,7 +97,7 @@ test('a failed read is not treated as a fresh install', async () => {
 });
 
 describe('discardUnreadableData', () => {
-  async function discardFrom(entries) {
+  async function discardEntries(entries) {
     const storage = createStorage(entries);
     await discardUnreadableData(storage, await loadStoredState(storage));
     return storage;
@@ -105,7 +105,7 @@ describe('discardUnreadableData', () => {
 
   test('keeps the valid records of an unreadable list', async () => {
     const black = buildOwnedPaint('black');
-    const storage = await discardFrom(
+    const storage = await discardEntries(
       serializeState({ ownedPaints: [white, null, white, black] }),
     );
     expect((await loadStoredState(storage)).state.ownedPaints).toEqual([
@@ -115,7 +115,7 @@ describe('discardUnreadableData', () => {
   });
 
   test('keeps the valid fields of unreadable settings', async () => {
-    const storage = await discardFrom(
+    const storage = await discardEntries(
       serializeState({ settings: { language: 'ko', theme: 3 } }),
     );
     expect((await loadStoredState(storage)).state.settings).toMatchObject({
@@ -125,7 +125,7 @@ describe('discardUnreadableData', () => {
   });
 
   test('keeps the readable keys', async () => {
-    const storage = await discardFrom({
+    const storage = await discardEntries({
       ...version1Entries,
       'v1/shoppingItems': '[{',
     });
@@ -133,7 +133,7 @@ describe('discardUnreadableData', () => {
   });
 
   test('copies the original text to another key', async () => {
-    const storage = await discardFrom({ 'v1/ownedPaints': '[{' });
+    const storage = await discardEntries({ 'v1/ownedPaints': '[{' });
     expect(Object.entries(await storage.readAllEntries())).toContainEqual([
       expect.stringMatching(/^unreadable\/.+\/v1\/ownedPaints$/),
       '[{',

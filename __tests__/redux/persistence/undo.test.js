@@ -12,6 +12,7 @@ import {
   addPaintWithBarcode,
   createUserPaint,
   deleteUserPaint,
+  importBackup,
   markItemsBought,
 } from '../../../src/redux/sharedActions';
 import {
@@ -42,7 +43,7 @@ const INITIAL_STATE = {
 };
 
 /** Commits action and then laterActions, undoes action, and returns the state. */
-async function undoAfter(action, ...laterActions) {
+async function commitAndUndo(action, ...laterActions) {
   const app = await launchStore(INITIAL_STATE);
   const { undoAction } = await app.commit(action);
   await Promise.all(laterActions.map(app.commit));
@@ -76,11 +77,11 @@ test.each([
     addPaintWithBarcode({ barcode: '00000000', catalogId: 'blue' }),
   ],
 ])('undo of %s restores the records and their order', async (_, action) => {
-  expect(await undoAfter(action)).toMatchObject(INITIAL_STATE);
+  expect(await commitAndUndo(action)).toMatchObject(INITIAL_STATE);
 });
 
 test('undo of an increment keeps a later increment', async () => {
-  const state = await undoAfter(
+  const state = await commitAndUndo(
     addOwnedPaints(['white']),
     changeOwnedQuantity({ catalogId: 'white', delta: 5 }),
   );
@@ -88,7 +89,7 @@ test('undo of an increment keeps a later increment', async () => {
 });
 
 test('undo of a new paint keeps a bottle that was added later', async () => {
-  const state = await undoAfter(
+  const state = await commitAndUndo(
     addOwnedPaints(['blue']),
     addOwnedPaints(['blue']),
   );
@@ -96,7 +97,7 @@ test('undo of a new paint keeps a bottle that was added later', async () => {
 });
 
 test('undo of a new paint keeps a note that was written later', async () => {
-  const state = await undoAfter(
+  const state = await commitAndUndo(
     addOwnedPaints(['blue']),
     setOwnedNote({ catalogId: 'blue', note: 'Thin 1:1' }),
   );
@@ -107,7 +108,7 @@ test('undo of a new paint keeps a note that was written later', async () => {
 });
 
 test('undo of an increment does not restore a paint that was deleted later', async () => {
-  const state = await undoAfter(
+  const state = await commitAndUndo(
     addOwnedPaints(['white']),
     deleteOwnedPaint('white'),
   );
@@ -115,7 +116,7 @@ test('undo of an increment does not restore a paint that was deleted later', asy
 });
 
 test('undo of a deletion combines the record with one that was added later', async () => {
-  const state = await undoAfter(
+  const state = await commitAndUndo(
     deleteOwnedPaint('white'),
     addOwnedPaints(['white']),
     setOwnedNote({ catalogId: 'white', note: 'New bottle' }),
@@ -126,8 +127,16 @@ test('undo of a deletion combines the record with one that was added later', asy
   });
 });
 
+test('undo of a deletion does not double a record that an import restored', async () => {
+  const state = await commitAndUndo(
+    deleteOwnedPaint('white'),
+    importBackup({ backup: INITIAL_STATE, mode: 'merge' }),
+  );
+  expect(findOwnedPaint(state, 'white').quantity).toBe(2);
+});
+
 test('undo of a rename keeps a later note', async () => {
-  const state = await undoAfter(
+  const state = await commitAndUndo(
     changeColor({ name: 'Deck' }),
     changeColor({ note: 'Two coats' }),
   );
@@ -138,7 +147,7 @@ test('undo of a rename keeps a later note', async () => {
 });
 
 test('undo of a rename keeps a later rename', async () => {
-  const state = await undoAfter(
+  const state = await commitAndUndo(
     changeColor({ name: 'Deck' }),
     changeColor({ name: 'Funnel' }),
   );
@@ -147,7 +156,7 @@ test('undo of a rename keeps a later rename', async () => {
 
 test('undo of a new user paint leaves it resolvable', async () => {
   const action = createUserPaint({ fields: buildUserPaint() });
-  const state = await undoAfter(action);
+  const state = await commitAndUndo(action);
   expect(state.userPaints[1]).toMatchObject({
     id: action.payload.id,
     isDeleted: true,

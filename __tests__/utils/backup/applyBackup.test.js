@@ -1,6 +1,6 @@
 import { applyBackup } from '../../../src/utils/backup/applyBackup';
-import { mapCollections } from '../../../src/utils/backup/backupFormat';
 import { countMergeChanges } from '../../../src/utils/backup/countRecords';
+import { mapCollections } from '../../../src/utils/records/schemas';
 import {
   buildCustomColor,
   buildOwnedPaint,
@@ -21,7 +21,7 @@ const buildState = fields => ({
   ...fields,
 });
 
-function mergeCollection(name, deviceRecords, backupRecords) {
+function mergeLists(name, deviceRecords, backupRecords) {
   return applyBackup(
     buildState({ [name]: deviceRecords }),
     buildState({ [name]: backupRecords }),
@@ -64,22 +64,23 @@ describe('merge', () => {
   test('appends unmatched records', () => {
     const [first, second] = [buildOwnedPaint('a'), buildOwnedPaint('b')];
 
-    expect(mergeCollection('ownedPaints', [first], [second])).toEqual([
+    expect(mergeLists('ownedPaints', [first], [second])).toEqual([
       first,
       second,
     ]);
   });
 
-  test('matches by id before catalogId', () => {
-    const deviceRecords = [buildOwnedPaint('a'), buildOwnedPaint('b')];
-    const backupRecord = buildOwnedPaint('b', {
-      id: deviceRecords[0].id,
-      quantity: 5,
-    });
+  test('keeps both paints when they have the same record id', () => {
+    const merged = mergeLists(
+      'ownedPaints',
+      [buildOwnedPaint('a', { id: '1' })],
+      [buildOwnedPaint('b', { id: '1', quantity: 5 })],
+    );
 
-    expect(
-      mergeCollection('ownedPaints', deviceRecords, [backupRecord]),
-    ).toMatchObject([{ quantity: 5 }, { quantity: 1 }]);
+    expect(merged).toMatchObject([
+      { id: '1', catalogId: 'a', quantity: 1 },
+      { id: '1/b', catalogId: 'b', quantity: 5 },
+    ]);
   });
 
   test.each([
@@ -89,7 +90,7 @@ describe('merge', () => {
   ])(
     'keeps the larger quantity of %s that share a catalogId (%#)',
     (name, buildRecord, deviceQuantity, backupQuantity) => {
-      const merged = mergeCollection(
+      const merged = mergeLists(
         name,
         [buildRecord('a', { quantity: deviceQuantity })],
         [buildRecord('a', { id: 'other', quantity: backupQuantity })],
@@ -102,7 +103,7 @@ describe('merge', () => {
   test('keeps both notes without truncation', () => {
     const [deviceNote, backupNote] = ['a'.repeat(500), 'b'.repeat(500)];
 
-    const [merged] = mergeCollection(
+    const [merged] = mergeLists(
       'ownedPaints',
       [buildOwnedPaint('a', { note: deviceNote })],
       [buildOwnedPaint('a', { note: backupNote })],
@@ -111,19 +112,34 @@ describe('merge', () => {
     expect(merged.note).toBe(`${deviceNote}\n${backupNote}`);
   });
 
+  test('does not repeat notes when two phones exchange backups repeatedly', () => {
+    const exchangeBackups = ([first, second]) => [
+      mergeLists('ownedPaints', first, second),
+      mergeLists('ownedPaints', second, first),
+    ];
+    const phones = ['Top shelf', 'Half empty'].map(note => [
+      buildOwnedPaint('a', { note }),
+    ]);
+
+    expect(exchangeBackups(exchangeBackups(phones))).toMatchObject([
+      [{ note: 'Top shelf\nHalf empty' }],
+      [{ note: 'Half empty\nTop shelf' }],
+    ]);
+  });
+
   test('keeps the newer custom color from either side', () => {
     const older = buildCustomColor('1');
     const newer = buildCustomColor('1', { name: 'Deck tan', updatedAt: LATER });
 
-    expect(mergeCollection('customColors', [older], [newer])).toEqual([newer]);
-    expect(mergeCollection('customColors', [newer], [older])).toEqual([newer]);
+    expect(mergeLists('customColors', [older], [newer])).toEqual([newer]);
+    expect(mergeLists('customColors', [newer], [older])).toEqual([newer]);
   });
 
   test('keeps the paint that the device links to a barcode', () => {
     const link = { barcode: '2000000000008', catalogId: 'a' };
 
     expect(
-      mergeCollection('barcodeLinks', [link], [{ ...link, catalogId: 'b' }]),
+      mergeLists('barcodeLinks', [link], [{ ...link, catalogId: 'b' }]),
     ).toEqual([link]);
   });
 

@@ -29,6 +29,7 @@ test.each([
     'lowercase HEX',
     VERSION_1_TEXT.replace(/#[0-9A-F]{6}/g, hex => hex.toLowerCase()),
   ],
+  ['HEX without #', VERSION_1_TEXT.replaceAll('"#', '"')],
   [
     'whole numbers written as 2.0',
     VERSION_1_TEXT.replace('"quantity":2', '"quantity":2.0'),
@@ -53,6 +54,9 @@ test.each([
   '2027-01-09T21:30+09',
   '2027-01-09T09:00:00-03:30',
   '2027-01-09 12:30:00Z',
+  '2027-01-09 21:30:00 +0900',
+  '2027-01-09t12:30:00,0z',
+  '20270109T123000Z',
 ])('converts the timestamp %s to UTC', addedAt => {
   const text = editBackupText(file =>
     Object.assign(file.ownedPaints[0], { addedAt }),
@@ -61,6 +65,27 @@ test.each([
   expect(parseBackup(text).ownedPaints[0].addedAt).toBe(
     '2027-01-09T12:30:00.000Z',
   );
+});
+
+test.each([
+  ['2027-01-09T12:30:00.123456', new Date(2027, 0, 9, 12, 30, 0, 123)],
+  ['2027-01-09', new Date(2027, 0, 9)],
+])('reads the timestamp %s as local time', (exportedAt, expectedDate) => {
+  const text = editBackupText(file => Object.assign(file, { exportedAt }));
+
+  expect(parseBackup(text).exportedAt).toBe(expectedDate.toISOString());
+});
+
+test('reads null in an optional field as its default', () => {
+  const text = editBackupText(file => {
+    file.barcodeLinks = null;
+    file.userPaints[0].maker = null;
+  });
+
+  expect(parseBackup(text)).toMatchObject({
+    barcodeLinks: [],
+    userPaints: [{ maker: '' }],
+  });
 });
 
 test('reads a file with only the fields of the specification', () => {

@@ -29,6 +29,11 @@ test.each([
     VERSION_1_TEXT.padEnd(MAX_BACKUP_BYTES + 1),
     'tooLarge',
   ],
+  [
+    'a file that is oversized in bytes but not in characters',
+    VERSION_1_TEXT.replace('Café', '塗'.repeat(MAX_BACKUP_BYTES / 3)),
+    'tooLarge',
+  ],
   ['deep nesting', `{"a":${'['.repeat(1e6)}${']'.repeat(1e6)}}`, 'tooDeep'],
   ['a newer version of any shape', '{"schemaVersion": 2}', 'newerVersion'],
 ])('refuses %s', (title, text, code) => {
@@ -53,7 +58,7 @@ test.each([
   ['ownedPaints', 1, 'quantity', '2'],
   ['ownedPaints', 1, 'quantity', 1000],
   ['ownedPaints', 2, 'note', 5],
-  ['ownedPaints', 0, 'addedAt', '2027-01-09T12:30:00'],
+  ['ownedPaints', 0, 'addedAt', '01/09/2027'],
   ['ownedPaints', 0, 'addedAt', '2027-13-09T12:30:00Z'],
   ['shoppingItems', 0, 'quantity', 0],
   ['shoppingItems', 0, 'catalogId', undefined],

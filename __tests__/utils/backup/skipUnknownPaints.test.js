@@ -1,6 +1,6 @@
-import { mapCollections } from '../../../src/utils/backup/backupFormat';
 import { skipUnknownPaints } from '../../../src/utils/backup/skipUnknownPaints';
 import { createCatalog } from '../../../src/utils/catalog/createCatalog';
+import { mapCollections } from '../../../src/utils/records/schemas';
 import {
   buildCustomColor,
   buildOwnedPaint,
@@ -11,7 +11,7 @@ import {
 const catalog = createCatalog([{ id: 'paint-0', barcodes: [] }]);
 const buildState = fields => ({ ...mapCollections(() => []), ...fields });
 
-function skipIn(backupFields, deviceFields) {
+function skipUnknownRecords(backupFields, deviceFields) {
   return skipUnknownPaints(buildState(backupFields), {
     catalog,
     deviceRecords: buildState(deviceFields),
@@ -19,7 +19,7 @@ function skipIn(backupFields, deviceFields) {
 }
 
 test('skips and counts records with an unknown catalogId', () => {
-  const { backup, skippedCounts } = skipIn({
+  const { backup, skippedCounts } = skipUnknownRecords({
     ownedPaints: [buildOwnedPaint('paint-0'), buildOwnedPaint('__proto__')],
     shoppingItems: [buildShoppingItem('unknown')],
     barcodeLinks: [{ barcode: '2000000000008', catalogId: 'unknown' }],
@@ -37,12 +37,13 @@ test('skips and counts records with an unknown catalogId', () => {
 
 test('skips a whole custom color that has one unknown paint', () => {
   expect(
-    skipIn({ customColors: [buildCustomColor('1')] }).backup.customColors,
+    skipUnknownRecords({ customColors: [buildCustomColor('1')] }).backup
+      .customColors,
   ).toEqual([]);
 });
 
 test('keeps records that refer to a user paint in the backup, even a deleted one', () => {
-  const { backup } = skipIn({
+  const { backup } = skipUnknownRecords({
     shoppingItems: [buildShoppingItem('user/1')],
     userPaints: [buildUserPaint('user/1', { isDeleted: true })],
   });
@@ -50,8 +51,13 @@ test('keeps records that refer to a user paint in the backup, even a deleted one
   expect(backup.shoppingItems).toHaveLength(1);
 });
 
-test('keeps an unknown catalog id that the device already uses', () => {
-  const records = { ownedPaints: [buildOwnedPaint('from-a-newer-catalog')] };
+test.each(['from-a-newer-catalog', 'user/unreadable'])(
+  'keeps the unknown id %s when the device already uses it',
+  catalogId => {
+    const records = { ownedPaints: [buildOwnedPaint(catalogId)] };
 
-  expect(skipIn(records, records).backup.ownedPaints).toHaveLength(1);
-});
+    expect(
+      skipUnknownRecords(records, records).backup.ownedPaints,
+    ).toHaveLength(1);
+  },
+);

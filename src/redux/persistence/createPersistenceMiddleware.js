@@ -5,6 +5,7 @@ import { commitChange } from './commitChange';
 import { flushInterfaceState } from './flushInterfaceState';
 import { prepareChange } from './prepareChange';
 import { serializeState } from './serializeState';
+import { writeChange } from './writeChange';
 
 export const INTERFACE_SAVE_DELAY_MS = 500;
 
@@ -17,6 +18,13 @@ function createQueue() {
   };
 }
 
+function isFulfilled(promise) {
+  return promise.then(
+    () => true,
+    () => false,
+  );
+}
+
 /** Handles commitChange and flushInterfaceState, and saves interface state debounced. */
 export function createPersistenceMiddleware(storage) {
   return ({ dispatch, getState }) => {
@@ -25,20 +33,16 @@ export function createPersistenceMiddleware(storage) {
     let savedInterfaceState = getInterfaceState();
     let saveTimeout;
 
-    function tryWrite(entries) {
-      return storage.writeEntries(entries).then(
-        () => true,
-        () => false,
-      );
-    }
-
     async function commitAction(action) {
       const change = prepareChange(getState(), action);
       if (change.status !== 'ready') {
         return change;
       }
       const { changes, entries, undoAction } = change;
-      if (Object.keys(changes).length > 0 && !(await tryWrite(entries))) {
+      if (
+        Object.keys(changes).length > 0 &&
+        !(await isFulfilled(writeChange(storage, action, entries)))
+      ) {
         return { status: 'writeFailed' };
       }
       dispatch(publishChange({ action, changes }));
@@ -51,7 +55,7 @@ export function createPersistenceMiddleware(storage) {
       const changes = pickChangedKeys(savedInterfaceState, interfaceState);
       if (
         Object.keys(changes).length > 0 &&
-        (await tryWrite(serializeState(changes)))
+        (await isFulfilled(storage.writeEntries(serializeState(changes))))
       ) {
         savedInterfaceState = interfaceState;
       }

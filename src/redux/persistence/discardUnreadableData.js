@@ -10,7 +10,7 @@ import {
 import { INITIAL_RECORD_STATE } from '../recordsReducer';
 import { parseStoredJson } from './parseStoredJson';
 import { serializeState } from './serializeState';
-import { getStorageKey } from './storageKeys';
+import { getStorageKey, RECOVERY_COPY_PREFIX } from './storageKeys';
 
 function extractValidPart(stateKey, text) {
   const value = parseStoredJson(text);
@@ -29,7 +29,7 @@ function extractValidPart(stateKey, text) {
  * @param result The 'unreadable' result of loadStoredState.
  */
 export function discardUnreadableData(storage, { rawEntries, unreadableKeys }) {
-  const copyKeyPrefix = `unreadable/${createTimestamp()}/`;
+  const copyKeyPrefix = `${RECOVERY_COPY_PREFIX}${createTimestamp()}/`;
   const copies = {};
   const validState = {};
   for (const stateKey of unreadableKeys) {

@@ -1,3 +1,4 @@
+import { exceedsByteCount } from '../../utils/input/exceedsByteCount';
 import { diffRecords } from '../../utils/records/diffRecords';
 import { findExceededLimit } from '../../utils/records/findExceededLimit';
 import { findRefusalReason } from '../../utils/records/findRefusalReason';
@@ -5,17 +6,14 @@ import { MAX_STORED_VALUE_BYTES } from '../../utils/records/limits';
 import { isValidStoredValue } from '../../utils/records/validateRecords';
 import { pickChangedKeys, pickKeys } from '../pickKeys';
 import { RECORD_KEYS, recordsReducer } from '../recordsReducer';
-import { importBackup, undoChange } from '../sharedActions';
+import { deleteAllData, importBackup, undoChange } from '../sharedActions';
 import { serializeState } from './serializeState';
 
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+const isLimitExempt = action =>
+  importBackup.match(action) ||
+  (undoChange.match(action) && action.meta.isLimitExempt);
 
-function isValueTooLarge(text) {
-  return (
-    text.length * MAX_UTF8_BYTES_PER_CODE_UNIT > MAX_STORED_VALUE_BYTES &&
-    new TextEncoder().encode(text).length > MAX_STORED_VALUE_BYTES
-  );
-}
+const isValueTooLarge = text => exceedsByteCount(text, MAX_STORED_VALUE_BYTES);
 
 function findChangeRefusal(action, changes, diffs) {
   // An import or an undo combines records of two origins, so it can also join notes and repeat an id.
@@ -36,7 +34,7 @@ function findChangeRefusal(action, changes, diffs) {
  */
 export function prepareChange(state, action) {
   const nextState = recordsReducer(pickKeys(state, RECORD_KEYS), action);
-  const limitName = importBackup.match(action)
+  const limitName = isLimitExempt(action)
     ? null
     : findExceededLimit(state, nextState);
   if (limitName !== null) {
@@ -52,5 +50,9 @@ export function prepareChange(state, action) {
   if (Object.values(entries).some(isValueTooLarge)) {
     return { status: 'refused', reason: 'valueTooLarge' };
   }
-  return { status: 'ready', changes, entries, undoAction: undoChange(diffs) };
+  // Otherwise a free user above a limit could recover no record after Delete all data.
+  const undoAction = undoChange(diffs, {
+    isLimitExempt: deleteAllData.match(action),
+  });
+  return { status: 'ready', changes, entries, undoAction };
 }

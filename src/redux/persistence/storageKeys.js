@@ -6,3 +6,6 @@ export const VERSION_KEY = 'storageVersion';
 export function getStorageKey(stateKey) {
   return `v${STORAGE_VERSION}/${stateKey}`;
 }
+
+/** Starts the key of each copy that discardUnreadableData keeps. */
+export const RECOVERY_COPY_PREFIX = 'unreadable/';

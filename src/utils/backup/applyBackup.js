@@ -1,47 +1,27 @@
-import { mapCollections } from './backupFormat';
-import {
-  mergeOwnedPaint,
-  mergeRecords,
-  mergeShoppingItem,
-  selectNewerRecord,
-} from './mergeRecords';
+import { mapCollections } from '../records/schemas';
+import { mergeCollection } from './mergeCollection';
 
-const MERGE_RULES = {
-  ownedPaints: { keyFields: ['id', 'catalogId'], mergeMatch: mergeOwnedPaint },
-  shoppingItems: {
-    keyFields: ['id', 'catalogId'],
-    mergeMatch: mergeShoppingItem,
-  },
-  customColors: { keyFields: ['id'], mergeMatch: selectNewerRecord },
-  userPaints: { keyFields: ['id'], mergeMatch: selectNewerRecord },
-  barcodeLinks: {
-    keyFields: ['barcode'],
-    mergeMatch: deviceRecord => deviceRecord,
-  },
-};
-
-function mergeBackup(records, backup) {
+function mergeBackup(state, backup) {
   return {
-    ...mapCollections(name =>
-      mergeRecords(records[name], backup[name], MERGE_RULES[name]),
-    ),
-    settings: records.settings,
+    ...state,
+    ...mapCollections(name => mergeCollection(name, state[name], backup[name])),
   };
 }
 
-function replaceWithBackup(records, backup) {
+function replaceWithBackup(state, backup) {
   return {
+    ...state,
     ...mapCollections(name => backup[name]),
-    settings: { ...records.settings, ...backup.settings },
+    settings: { ...state.settings, ...backup.settings },
   };
 }
 
 /**
- * Computes the record lists and settings that result from importing a parsed backup.
+ * Computes the state that results from importing a parsed backup.
  * @param {'replace' | 'merge'} mode
  */
-export function applyBackup(records, backup, mode) {
+export function applyBackup(state, backup, mode) {
   return mode === 'replace'
-    ? replaceWithBackup(records, backup)
-    : mergeBackup(records, backup);
+    ? replaceWithBackup(state, backup)
+    : mergeBackup(state, backup);
 }

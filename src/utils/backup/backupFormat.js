@@ -1,5 +1,3 @@
-import { COLLECTION_NAMES } from '../records/schemas';
-
 export const BACKUP_SCHEMA_VERSION = 1;
 
 export const BACKUP_SETTING_NAMES = ['language', 'theme', 'dropMl'];
@@ -10,10 +8,3 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 
 // The format nests 5 levels. The margin admits extra keys from other tools.
 export const MAX_NESTING_DEPTH = 32;
-
-/** Builds an object that holds getValue(collectionName) for every collection. */
-export function mapCollections(getValue) {
-  return Object.fromEntries(
-    COLLECTION_NAMES.map(name => [name, getValue(name)]),
-  );
-}

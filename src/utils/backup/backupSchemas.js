@@ -1,10 +1,14 @@
 import Joi from 'joi';
 import { isTimestamp } from '../records/fieldRules';
-import { RECORD_SCHEMAS, SETTINGS_FIELDS } from '../records/schemas';
-import { BACKUP_SETTING_NAMES, mapCollections } from './backupFormat';
+import {
+  mapCollections,
+  RECORD_SCHEMAS,
+  SETTINGS_FIELDS,
+} from '../records/schemas';
+import { BACKUP_SETTING_NAMES } from './backupFormat';
 import { normalizeField } from './normalizeField';
 
-/** Values for the record fields that a file may omit. */
+/** Values for the record fields that a file may omit or set to null. */
 const FIELD_DEFAULTS = {
   note: '',
   targetHex: null,
@@ -31,7 +35,7 @@ function createRecordSchema(fields) {
     return [
       fieldName,
       fieldName in FIELD_DEFAULTS
-        ? schema.default(FIELD_DEFAULTS[fieldName])
+        ? schema.empty(null).default(FIELD_DEFAULTS[fieldName])
         : schema.required(),
     ];
   });
@@ -54,8 +58,8 @@ export const FILE_SCHEMA = Joi.object({
   ownedPaints: Joi.array().required(),
   shoppingItems: Joi.array().required(),
   customColors: Joi.array().required(),
-  userPaints: Joi.array().default([]),
-  barcodeLinks: Joi.array().default([]),
+  userPaints: Joi.array().empty(null).default([]),
+  barcodeLinks: Joi.array().empty(null).default([]),
   settings: settingsSchema.required(),
 }).unknown();
 

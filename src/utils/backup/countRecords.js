@@ -1,6 +1,5 @@
 import { calculateSum } from '../ratios/calculateSum';
-import { COLLECTION_NAMES } from '../records/schemas';
-import { mapCollections } from './backupFormat';
+import { COLLECTION_NAMES, mapCollections } from '../records/schemas';
 
 /** Counts the records that the user can see in each collection: deleted user paints are hidden. */
 export function countRecords(records) {
@@ -13,7 +12,7 @@ export function sumCounts(countsByCollection) {
   return calculateSum(Object.values(countsByCollection));
 }
 
-/** Relies on mergeRecords, which appends new records and keeps the identity of unchanged ones. */
+/** Relies on mergeCollection, which appends new records and keeps the identity of unchanged ones. */
 export function countMergeChanges(oldRecords, newRecords) {
   let addedCount = 0;
   let updatedCount = 0;

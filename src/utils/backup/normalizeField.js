@@ -1,31 +1,38 @@
 // Converts a value as another program may write it to the form that the record rules expect.
 // A value that cannot be converted is returned unchanged, for those rules to reject.
 
-const DATE_TIME_PATTERN =
-  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d)(?::(\d\d)(?:\.(\d+))?)?(?:Z|([+-]\d\d):?(\d\d)?)$/i;
+// ISO 8601, with or without separators. Everything after the date is optional.
+const DATE = String.raw`(\d{4})-?(\d\d)-?(\d\d)`;
+const TIME = String.raw`(\d\d):?(\d\d)(?::?(\d\d)(?:[.,](\d+))?)?`;
+const ZONE = String.raw`(Z)|([+-]\d\d):?(\d\d)?`;
+const TIMESTAMP_PATTERN = new RegExp(
+  `^${DATE}(?:[T ]${TIME} ?(?:${ZONE})?)?$`,
+  'i',
+);
 
 function normalizeHex(value) {
-  return typeof value === 'string' ? value.toUpperCase() : value;
+  return typeof value === 'string'
+    ? value.toUpperCase().replace(/^#?/, '#')
+    : value;
 }
 
+/** A timestamp without a zone is in local time. */
 function normalizeTimestamp(value) {
-  const match = typeof value === 'string' && DATE_TIME_PATTERN.exec(value);
+  const match = typeof value === 'string' && TIMESTAMP_PATTERN.exec(value);
   if (!match) {
     return value;
   }
-  const [
-    ,
-    date,
-    time,
-    seconds = '00',
-    fraction = '',
-    offsetHours = '+00',
-    offsetMinutes = '00',
-  ] = match;
+  const [year, month, day] = match.slice(1, 4);
+  const [hours = '00', minutes = '00', seconds = '00', fraction = ''] =
+    match.slice(4, 8);
+  const [utcMark = '', offsetHours, offsetMinutes = '00'] = match.slice(8);
   const milliseconds = fraction.padEnd(3, '0').slice(0, 3);
+  const zone = offsetHours
+    ? `${offsetHours}:${offsetMinutes}`
+    : utcMark.toUpperCase();
   // Engines agree on this one format only. toJSON gives null for an invalid date.
   return new Date(
-    `${date}T${time}:${seconds}.${milliseconds}${offsetHours}:${offsetMinutes}`,
+    `${year}-${month}-${day}T${hours}:${minutes}:${seconds}.${milliseconds}${zone}`,
   ).toJSON();
 }
 
@@ -46,7 +53,6 @@ const NORMALIZERS = {
   exportedAt: normalizeTimestamp,
   updatedAt: normalizeTimestamp,
   components: normalizeComponents,
-  note: value => value ?? '',
 };
 
 export function normalizeField(fieldName, value) {

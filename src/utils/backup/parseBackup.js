@@ -1,12 +1,12 @@
 import { calculateSum } from '../ratios/calculateSum';
 import { TOTAL_PERCENT } from '../ratios/ratioLimits';
-import { COLLECTION_NAMES, RECORD_SCHEMAS } from '../records/schemas';
-import { findRecordError } from '../records/validateRecords';
 import {
-  BACKUP_SCHEMA_VERSION,
-  BACKUP_SETTING_NAMES,
+  COLLECTION_NAMES,
   mapCollections,
-} from './backupFormat';
+  RECORD_SCHEMAS,
+} from '../records/schemas';
+import { findDuplicate } from '../records/validateRecords';
+import { BACKUP_SCHEMA_VERSION, BACKUP_SETTING_NAMES } from './backupFormat';
 import { FILE_SCHEMA, RECORD_FILE_SCHEMAS } from './backupSchemas';
 import { createBackupError } from './createBackupError';
 import { parseJsonObject } from './parseJsonObject';
@@ -68,10 +68,9 @@ function parseRecord(collectionName, record, index) {
 
 function assertUnique(collectionName, records) {
   const { uniqueFields } = RECORD_SCHEMAS[collectionName];
-  const duplicate = findRecordError(records, { fields: {}, uniqueFields });
+  const duplicate = findDuplicate(records, uniqueFields);
   if (duplicate) {
-    const { index, fieldName } = duplicate;
-    throw createBackupError('duplicate', { collectionName, index, fieldName });
+    throw createBackupError('duplicate', { collectionName, ...duplicate });
   }
 }
 

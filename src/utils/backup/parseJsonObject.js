@@ -1,3 +1,4 @@
+import { exceedsByteCount } from '../input/exceedsByteCount';
 import { MAX_BACKUP_BYTES, MAX_NESTING_DEPTH } from './backupFormat';
 import { createBackupError } from './createBackupError';
 
@@ -30,8 +31,7 @@ function countUnclosedBrackets(json) {
 
 /** Parses text as a JSON object, or throws a backup error that names the cause. */
 export function parseJsonObject(text) {
-  // Each UTF-16 code unit took at least one byte of the file.
-  if (text.length > MAX_BACKUP_BYTES) {
+  if (exceedsByteCount(text, MAX_BACKUP_BYTES)) {
     throw createBackupError('tooLarge');
   }
   // trim also removes a byte order mark.

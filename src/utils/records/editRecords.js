@@ -1,18 +1,24 @@
 // Immutable edits. Untouched records keep their identity, which diffRecords and memoized rows rely on.
 
+/** Merges changes into record. A no-op returns record itself. */
+export function applyChanges(record, changes) {
+  return Object.keys(changes).every(name => changes[name] === record[name])
+    ? record
+    : { ...record, ...changes };
+}
+
 /** Merges getChanges(record) into the record whose keyField equals key. A no-op returns records itself. */
 export function updateRecord(records, keyField, key, getChanges) {
   const index = records.findIndex(record => record[keyField] === key);
   if (index === -1) {
     return records;
   }
-  const record = records[index];
-  const changes = getChanges(record);
-  if (Object.keys(changes).every(name => changes[name] === record[name])) {
+  const nextRecord = applyChanges(records[index], getChanges(records[index]));
+  if (nextRecord === records[index]) {
     return records;
   }
   const nextRecords = records.slice();
-  nextRecords[index] = { ...record, ...changes };
+  nextRecords[index] = nextRecord;
   return nextRecords;
 }
 

@@ -30,7 +30,8 @@ function revertCreation(collectionName, record, after) {
 }
 
 function revertDeletion(collectionName, record, before) {
-  if (!(collectionName in MIN_QUANTITIES)) {
+  // An equal id means that an import has already restored the record.
+  if (!(collectionName in MIN_QUANTITIES) || record.id === before.id) {
     return record;
   }
   const restoredRecord = {

@@ -91,6 +91,13 @@ export const RECORD_SCHEMAS = {
 
 export const COLLECTION_NAMES = Object.keys(RECORD_SCHEMAS);
 
+/** Builds an object that holds getValue(collectionName) for every collection. */
+export function mapCollections(getValue) {
+  return Object.fromEntries(
+    COLLECTION_NAMES.map(name => [name, getValue(name)]),
+  );
+}
+
 export const SETTINGS_FIELDS = {
   language: allowNull(requireOneOf(LANGUAGES)),
   theme: requireOneOf(THEMES),
@@ -98,7 +105,7 @@ export const SETTINGS_FIELDS = {
   hasSeenNotice: isBoolean,
 };
 
-export const PURCHASE_FIELDS = {
+const PURCHASE_FIELDS = {
   premium: isBoolean,
   purchaseId: allowNull(isString),
   isPending: isBoolean,

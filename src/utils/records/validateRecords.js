@@ -10,34 +10,32 @@ export function findInvalidField(record, fields) {
   return null;
 }
 
-function findDuplicateIndex(records, fieldName) {
-  const values = new Set();
-  return records.findIndex(
-    (record, index) => values.add(record[fieldName]).size === index,
-  );
-}
-
-/** @returns {{index: number, fieldName: string, isDuplicate: boolean} | null} */
-export function findRecordError(records, { fields, uniqueFields }) {
-  for (let index = 0; index < records.length; index++) {
-    const fieldName = findInvalidField(records[index], fields);
-    if (fieldName !== null) {
-      return { index, fieldName, isDuplicate: false };
-    }
-  }
+/** @returns {{index: number, fieldName: string} | null} A record that repeats an earlier value of a unique field. */
+export function findDuplicate(records, uniqueFields) {
   for (const fieldName of uniqueFields) {
-    const index = findDuplicateIndex(records, fieldName);
-    if (index !== -1) {
-      return { index, fieldName, isDuplicate: true };
+    const values = new Set();
+    for (let index = 0; index < records.length; index++) {
+      const value = records[index][fieldName];
+      if (values.has(value)) {
+        return { index, fieldName };
+      }
+      values.add(value);
     }
   }
   return null;
 }
 
+function isValidCollection(value, { fields, uniqueFields }) {
+  return (
+    Array.isArray(value) &&
+    value.every(record => findInvalidField(record, fields) === null) &&
+    findDuplicate(value, uniqueFields) === null
+  );
+}
+
 /** Validates the whole value of stateKey: a collection name, 'settings' or 'purchase'. */
 export function isValidStoredValue(stateKey, value) {
-  const schema = RECORD_SCHEMAS[stateKey];
-  return schema
-    ? Array.isArray(value) && findRecordError(value, schema) === null
+  return stateKey in RECORD_SCHEMAS
+    ? isValidCollection(value, RECORD_SCHEMAS[stateKey])
     : findInvalidField(value, FIELDS_BY_OBJECT_NAME[stateKey]) === null;
 }
