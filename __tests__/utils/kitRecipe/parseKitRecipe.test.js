@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { parseKitRecipe } from '../../../src/utils/kitRecipe/parseKitRecipe';
-import { calculateSum } from '../../../src/utils/ratios/calculateSum';
+import { calculateSum } from '../../../src/utils/collections/calculateSum';
 import { distributePercents } from '../../../src/utils/ratios/distributePercents';
 
 const PROPERTY_OPTIONS = { seed: 4, numRuns: 500 };
@@ -60,11 +60,40 @@ test.each([
   ['White + a touch of Blue', 'White=99 Blue=1'],
   ['C1 33.3% + C2 33.3% + C3 33.3%', 'C1=33 C2=33 C3=34'],
   ['70.950:1 + 70.951:3', '70.950=25 70.951=75'],
+  ['XF-2:7 XF-23:2 + XF-66:1', 'XF-2=70 XF-23=20 XF-66=10'],
+  ['XF-2:3 / XF-19:1', 'XF-2=75 XF-19=25'],
+  ['75% XF-2 25% XF-19', 'XF-2=75 XF-19=25'],
+  ['three parts XF-2 to one part XF-19', 'XF-2=75 XF-19=25'],
+  ['3x XF-2 + 1 XF-19', 'XF-2=75 XF-19=25'],
+  ['XF-2 1.5 pts + XF-19 .5 pts', 'XF-2=75 XF-19=25'],
+  ['XF-2/XF-19 75/25', 'XF-2=75 XF-19=25'],
+  ['3:1 mix of XF-2 and XF-19', 'XF-2=75 XF-19=25'],
+  ['XF-2とXF-19を3対1', 'XF-2=75 XF-19=25'],
+  ['1. XF-2 3cc\n2. XF-19 1cc', 'XF-2=75 XF-19=25'],
+  ['「C1 60%・C5 40%」', 'C1=60 C5=40'],
+  ['【1】60%＋【13】40%', '[1]=60 [13]=40'],
+  ['White 100% + Blue (very little)', 'White=99 Blue=1'],
+  ['75 % grau, matt 57 + 25 % weiß, matt 5', 'grau matt 57=75 weiß matt 5=25'],
+  ['Matt 33:1, Matt 34:1', 'Matt 33=50 Matt 34=50'],
+  ['C62: White 60% + C33: Black 40%', 'C62: White=60 C33: Black=40'],
 ])('parses %j', (text, expectedSummary) => {
   expect(summarizeTerms(text)).toBe(expectedSummary);
 });
 
 test.each([
+  'RLM 76: ',
+  'RLM76 = ',
+  'Dark Earth - ',
+  'Hull, turret:\n',
+  'BODY\n',
+  '本体などの塗装色 ',
+  '本体等ホワイト部の塗装色。\n',
+])('ignores the heading %j', heading => {
+  expect(summarizeTerms(`${heading}XF-2:3 + XF-19:1`)).toBe('XF-2=75 XF-19=25');
+});
+
+test.each([
+  ['2/3 C1 + 1/3 C2', { code: 'missingAmount', term: '2/3 C1' }],
   ['C1 85% + C13', { code: 'missingAmount', term: 'C13' }],
   ['XF-2 + XF-19', { code: 'missingAmount', term: 'XF-2' }],
   ['C1 85% + 15%', { code: 'missingPaint', term: '15%' }],
@@ -85,11 +114,13 @@ test('returns neither terms nor an error for blank text', () => {
   expect(parseKitRecipe(' \n　')).toEqual({ terms: [], error: null });
 });
 
-test('accepts 500 characters and refuses 501', () => {
-  const text = 'C1:1 + C2:1'.padEnd(500);
+test.each([
+  [500, undefined],
+  [501, 'tooLong'],
+])('a recipe of %i characters has the error %s', (length, errorCode) => {
+  const text = 'C1:1 + C2:1'.padEnd(length);
 
-  expect(parseKitRecipe(text).error).toBeNull();
-  expect(parseKitRecipe(`${text} `).error.code).toBe('tooLong');
+  expect(parseKitRecipe(text).error?.code).toBe(errorCode);
 });
 
 test('recovers the paints and parts from any supported notation', () => {
@@ -106,7 +137,7 @@ test('recovers the paints and parts from any supported notation', () => {
     fc.property(
       fc.array(termArbitrary, { minLength: 2, maxLength: 4 }),
       formatTerm,
-      fc.constantFrom('+', ' + ', '\n', ' +\n', ', ', '、'),
+      fc.constantFrom('+', ' + ', '\n', ' +\n', ', ', '、', ' / '),
       fc.constantFrom(String, convertToFullWidth),
       (pairs, format, separator, convertWidth) => {
         const text = pairs.map(pair => format(...pair)).join(separator);

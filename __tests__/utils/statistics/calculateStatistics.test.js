@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import catalogPaints from '../../../assets/catalog.json';
-import { calculateSum } from '../../../src/utils/ratios/calculateSum';
+import { calculateSum } from '../../../src/utils/collections/calculateSum';
 import { calculateStatistics } from '../../../src/utils/statistics/calculateStatistics';
 
 const RED = { maker: 'Tamiya', category: 'bottleColor', colorFamily: 'red' };

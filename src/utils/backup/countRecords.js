@@ -1,4 +1,4 @@
-import { calculateSum } from '../ratios/calculateSum';
+import { calculateSum } from '../collections/calculateSum';
 import { COLLECTION_NAMES, mapCollections } from '../records/schemas';
 
 /** Counts the records that the user can see in each collection: deleted user paints are hidden. */

@@ -1,4 +1,4 @@
-import { calculateSum } from '../ratios/calculateSum';
+import { calculateSum } from '../collections/calculateSum';
 import { TOTAL_PERCENT } from '../ratios/ratioLimits';
 import {
   COLLECTION_NAMES,

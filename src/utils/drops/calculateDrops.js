@@ -1,6 +1,6 @@
 import { calculateHexDeltaE, roundDeltaE } from '../color/deltaE';
 import { mixColors } from '../color/mixColors';
-import { calculateSum } from '../ratios/calculateSum';
+import { calculateSum } from '../collections/calculateSum';
 import { TOTAL_PERCENT } from '../ratios/ratioLimits';
 import { DROP_COUNT_RANGE } from './dropLimits';
 

@@ -1,4 +1,4 @@
-import { calculateSum } from '../ratios/calculateSum';
+import { calculateSum } from '../collections/calculateSum';
 
 // With at most four paints, each weight exceeds the sum of all those below it.
 const SAME_SOLVENT_WEIGHT = 25;

@@ -1,14 +1,10 @@
-import { COLOR_FAMILY_KEYWORDS } from '../catalog/lookup/keywords';
 import { isUnspacedScript, splitTokens } from '../catalog/lookup/splitText';
+import { getFallbackQuery, listQueries } from './listQueries';
 
 // Lookup ranks exact codes and names near the top, and a word such as "blue" has a thousand results.
 const MAX_INSPECTED_COUNT = 80;
 const DIGIT = /\d/;
 const PARENTHETICAL = /\(.*\)/;
-const LEADING_CODE = /^[a-z]{1,3}[-ー ]?\d+/i;
-// Hasegawa and Bandai print a Mr. Color number without its C, often after the Aqueous code: H1[1].
-const BOXED_NUMBER = /^(H ?\d+)? ?\[(\d+)\]/i;
-const BARE_NUMBER = /^\d+(?![\d.])/;
 
 const listTokens = text =>
   splitTokens(text).map(token => token.replace(/^0+(?=\d)/, ''));
@@ -25,7 +21,10 @@ function containsRun(tokens, text) {
 
 const hasEqualName = (paint, tokens) =>
   listNames(paint).some(name => listTokens(name).join('') === tokens.join(''));
-const hasQuotedCode = (paint, tokens) => containsRun(tokens, paint.code);
+// The second form is a code without its punctuation: 70950 for 70.950.
+const hasQuotedCode = (paint, tokens) =>
+  containsRun(tokens, paint.code) ||
+  tokens.includes(splitTokens(paint.code).join(''));
 const hasQuotedName = (paint, tokens) =>
   listNames(paint).some(name => containsRun(tokens, name));
 
@@ -64,26 +63,6 @@ function matchQuery(query, { catalog, ownedPaintIds }) {
     }
   }
   return [];
-}
-
-function listQueries(paintText) {
-  const boxedNumber = BOXED_NUMBER.exec(paintText);
-  if (boxedNumber) {
-    return [`C${boxedNumber[2]}`, boxedNumber[1]].filter(Boolean);
-  }
-  return BARE_NUMBER.test(paintText)
-    ? [`C${paintText}`, paintText]
-    : [paintText];
-}
-
-/** Returns the leading code, or the English for a basic color word: the catalog has no Korean names. */
-function getFallbackQuery(paintText) {
-  return (
-    LEADING_CODE.exec(paintText)?.[0] ??
-    Object.keys(COLOR_FAMILY_KEYWORDS).find(colorFamily =>
-      COLOR_FAMILY_KEYWORDS[colorFamily].split(' ').includes(paintText),
-    )
-  );
 }
 
 /**

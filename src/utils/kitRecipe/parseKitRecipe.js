@@ -1,5 +1,5 @@
 import { countCharacters } from '../input/countCharacters';
-import { calculateSum } from '../ratios/calculateSum';
+import { calculateSum } from '../collections/calculateSum';
 import { distributePercents } from '../ratios/distributePercents';
 import {
   MAX_PAINT_COUNT,
@@ -7,15 +7,14 @@ import {
   MIN_PERCENT,
   TOTAL_PERCENT,
 } from '../ratios/ratioLimits';
+import { normalizeRecipeText } from './normalizeRecipeText';
 import { parseTerm } from './parseTerm';
-import {
-  normalizeRecipeText,
-  removeHeading,
-  splitTerms,
-  splitTrailingRatio,
-} from './splitTerms';
+import { removeHeading } from './removeHeading';
+import { splitSharedRatio } from './splitSharedRatio';
+import { splitTerms } from './splitTerms';
 
-export const MAX_RECIPE_LENGTH = 500;
+const MAX_RECIPE_LENGTH = 500;
+const PART_AMOUNT = /: ?\d/;
 
 const isTrace = ({ unit }) => unit === 'trace';
 const createFailure = error => ({ terms: [], error });
@@ -42,11 +41,12 @@ function readTerms(text) {
     text: termText,
     ...parseTerm(termText),
   }));
-  const ratio = splitTrailingRatio(text);
-  // "XF 2:7 + XF 23:2" also ends like a ratio, but its first term has an amount.
+  const ratio = splitSharedRatio(text);
+  // "XF 2:7 + XF 23:2" also ends like a ratio, but each of its terms has an amount.
   const hasSharedRatio =
     ratio?.paintTexts.length > 1 &&
-    (terms.length === 1 || terms[0].unit === null);
+    (terms.length === 1 || terms.some(({ unit }) => unit === null)) &&
+    !ratio.paintTexts.some(paintText => PART_AMOUNT.test(paintText));
   return hasSharedRatio ? readRatioTerms(ratio) : { terms, error: null };
 }
 

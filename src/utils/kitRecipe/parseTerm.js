@@ -2,18 +2,21 @@ const UNIT_BY_WORD = new Map([
   ['%', 'percent'],
   ['parts', 'part'],
   ['part', 'part'],
+  ['pts', 'part'],
+  ['pt', 'part'],
   ['份', 'part'],
   ['drops', 'drop'],
   ['drop', 'drop'],
   ['滴', 'drop'],
   ['방울', 'drop'],
   ['ml', 'ml'],
+  ['cc', 'ml'],
 ]);
 
 const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`;
 const UNIT = `(${[...UNIT_BY_WORD.keys()].join('|')})`;
 const TRACE =
-  '(?:(?:ごく|極|极)?(?:少量|微量)|少々|少许|少許|극?소량|(?:a )?(?:(?:very )?small amount|little|touch|trace)(?: of)?)';
+  '(?:(?:ごく|極|极)?(?:少量|微量)|少々|少许|少許|극?소량|(?:a )?(?:very )?(?:small amount|little|touch|trace|bit|hint|dash)(?: of)?)';
 
 const createPattern = source => new RegExp(`^${source}$`, 'i');
 
@@ -28,6 +31,10 @@ const UNIT_PREFIX = createPattern(
 // "XF-2:7", "XF-2×7", "XF-2 (7)", "XF-2 x7", "XF-2 7"
 const PART_SUFFIX = createPattern(
   String.raw`(.*?) ?(?:[:=×*(] ?|(?<=\d) ?x ?|(?<=\d) )${NUMBER} ?\)?`,
+);
+// "7x XF-2", "7 XF-2". Without the x a code must follow, because "1 White" is a paint's number and name.
+const PART_PREFIX = createPattern(
+  String.raw`${NUMBER}(?: ?x | ?× ?| (?=[a-z]{1,3}-?\d))(.+)`,
 );
 // "ブルー(少量)", "a touch of Blue"
 const TRACE_SUFFIX = createPattern(String.raw`(.*?)[ :]*\(?${TRACE}\)?`);
@@ -60,8 +67,17 @@ export function parseTerm(termText) {
   if (partSuffix) {
     return createTerm(partSuffix[1], partSuffix[2], 'part');
   }
+  const partPrefix = PART_PREFIX.exec(termText);
+  if (partPrefix) {
+    return createTerm(partPrefix[2], partPrefix[1], 'part');
+  }
   const trace = TRACE_SUFFIX.exec(termText) ?? TRACE_PREFIX.exec(termText);
   return trace
     ? { paintText: trace[1].trim(), amount: null, unit: 'trace' }
     : { paintText: termText, amount: null, unit: null };
+}
+
+/** Reports whether a result of parseTerm has both a paint and an amount. */
+export function isCompleteTerm({ paintText, unit }) {
+  return paintText !== '' && unit !== null;
 }

@@ -1,4 +1,4 @@
-import { calculateSum } from './calculateSum';
+import { calculateSum } from '../collections/calculateSum';
 import { MIN_PERCENT, TOTAL_PERCENT } from './ratioLimits';
 
 /**

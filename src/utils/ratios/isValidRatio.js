@@ -1,4 +1,4 @@
-import { calculateSum } from './calculateSum';
+import { calculateSum } from '../collections/calculateSum';
 import {
   MAX_PAINT_COUNT,
   MIN_PAINT_COUNT,

@@ -1,5 +1,5 @@
 // A ratio is {components: [{catalogId, percent}], lockedIds}, with the oldest lock first.
-import { calculateSum } from './calculateSum';
+import { calculateSum } from '../collections/calculateSum';
 import { distributePercents } from './distributePercents';
 import { MIN_PERCENT, TOTAL_PERCENT } from './ratioLimits';
 

@@ -4,7 +4,7 @@ import {
   MAX_RELIABLE_MEAN_COMPONENT_DELTA_E,
 } from '../color/meanComponentDeltaE';
 import { mixColors } from '../color/mixColors';
-import { calculateSum } from './calculateSum';
+import { calculateSum } from '../collections/calculateSum';
 import { TOTAL_PERCENT } from './ratioLimits';
 
 /**

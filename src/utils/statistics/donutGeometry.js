@@ -1,4 +1,4 @@
-import { calculateSum } from '../ratios/calculateSum';
+import { calculateSum } from '../collections/calculateSum';
 
 export const DONUT_SIZE = 100;
 

@@ -1,4 +1,4 @@
-import { calculateSum } from '../ratios/calculateSum';
+import { calculateSum } from '../collections/calculateSum';
 
 /** Returns at most maxEntryCount `{label, count}` entries, summing any excess under otherLabel. */
 export function limitEntries(entries, maxEntryCount, otherLabel) {
