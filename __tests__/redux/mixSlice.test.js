@@ -27,18 +27,19 @@ const loadPercents = percents =>
 const reduceActions = (percents, actions = []) =>
   [loadPercents(percents), ...actions].reduce(mixSlice.reducer, undefined);
 const getPercents = state => state.components.map(({ percent }) => percent);
-const drag = (catalogId, percent) => dragPercent({ catalogId, percent });
-const enter = (catalogId, percent) => enterPercent({ catalogId, percent });
+const createDrag = (catalogId, percent) => dragPercent({ catalogId, percent });
+const createEntry = (catalogId, percent) =>
+  enterPercent({ catalogId, percent });
 
 describe('moving a slot', () => {
   test('rebalances the others in proportion', () => {
-    const state = reduceActions([20, 60, 20], [drag('a', 60)]);
+    const state = reduceActions([20, 60, 20], [createDrag('a', 60)]);
 
     expect(getPercents(state)).toEqual([60, 30, 10]);
   });
 
   test('gives the leftover to the last unlocked slot other than the moved one', () => {
-    const state = reduceActions([25, 25, 25, 25], [drag('d', 27)]);
+    const state = reduceActions([25, 25, 25, 25], [createDrag('d', 27)]);
 
     expect(getPercents(state)).toEqual([24, 24, 25, 27]);
   });
@@ -46,14 +47,17 @@ describe('moving a slot', () => {
   test('stops where each other unlocked slot has 1%', () => {
     const state = reduceActions(
       [25, 25, 25, 25],
-      [toggleLock('b'), drag('a', 99)],
+      [toggleLock('b'), createDrag('a', 99)],
     );
 
     expect(getPercents(state)).toEqual([73, 25, 1, 1]);
   });
 
   test('restores the proportions when one drag returns from the maximum', () => {
-    const state = reduceActions([20, 60, 20], [drag('a', 98), drag('a', 20)]);
+    const state = reduceActions(
+      [20, 60, 20],
+      [createDrag('a', 98), createDrag('a', 20)],
+    );
 
     expect(getPercents(state)).toEqual([20, 60, 20]);
   });
@@ -61,13 +65,13 @@ describe('moving a slot', () => {
   test('rebalances a new drag from its own start', () => {
     const state = reduceActions(
       [20, 60, 20],
-      [drag('a', 98), resetAdjustment(), drag('a', 20)],
+      [createDrag('a', 98), resetAdjustment(), createDrag('a', 20)],
     );
 
     expect(getPercents(state)).toEqual([20, 40, 40]);
   });
 
-  test('does not drain one slot in a run of taps', () => {
+  test('keeps the proportions of the others over repeated taps', () => {
     const taps = Array(20).fill(stepPercent({ catalogId: 'a', delta: 1 }));
 
     expect(getPercents(reduceActions([40, 30, 30], taps))).toEqual([
@@ -78,7 +82,7 @@ describe('moving a slot', () => {
   test('releases the oldest lock when no other slot is unlocked', () => {
     const state = reduceActions(
       [40, 30, 30],
-      [toggleLock('c'), toggleLock('b'), drag('a', 50)],
+      [toggleLock('c'), toggleLock('b'), createDrag('a', 50)],
     );
 
     expect(getPercents(state)).toEqual([50, 30, 20]);
@@ -87,7 +91,10 @@ describe('moving a slot', () => {
 });
 
 test('typing 85 and then 10 gives 85/10/5', () => {
-  const state = reduceActions([33, 33, 34], [enter('a', 85), enter('b', 10)]);
+  const state = reduceActions(
+    [33, 33, 34],
+    [createEntry('a', 85), createEntry('b', 10)],
+  );
 
   expect(getPercents(state)).toEqual([85, 10, 5]);
 });
@@ -108,7 +115,7 @@ test('an added paint takes an equal share', () => {
 });
 
 test('an added paint leaves a locked slot unchanged', () => {
-  const state = reduceActions([50, 50], [enter('a', 80), addPaint('c')]);
+  const state = reduceActions([50, 50], [createEntry('a', 80), addPaint('c')]);
 
   expect(getPercents(state)).toEqual([80, 10, 10]);
 });
@@ -171,7 +178,7 @@ describe('after any sequence of actions', () => {
     fc.assert(
       fc.property(actions, catalogId, percent, (sequence, movedId, value) => {
         const before = reduceActions([50, 50], sequence);
-        const after = mixSlice.reducer(before, drag(movedId, value));
+        const after = mixSlice.reducer(before, createDrag(movedId, value));
         const isFixed = ({ catalogId: id }) =>
           id !== movedId && after.lockedIds.includes(id);
 

@@ -1,5 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { INVENTORY_SORT_KEYS } from '../utils/inventory/sortKeys';
+import { requireOneOf } from '../utils/records/fieldRules';
+import { findInvalidField } from '../utils/records/validateRecords';
 
 // Each layout remembers its own sort order.
 const SORT_FIELDS_BY_LAYOUT = { list: 'listSortKey', grid: 'gridSortKey' };
@@ -28,11 +30,12 @@ export const selectInventoryLayout = state => state.inventoryView.layout;
 export const selectInventorySortKey = ({ inventoryView }) =>
   inventoryView[SORT_FIELDS_BY_LAYOUT[inventoryView.layout]];
 
+const INVENTORY_VIEW_FIELDS = {
+  layout: requireOneOf(Object.keys(SORT_FIELDS_BY_LAYOUT)),
+  listSortKey: requireOneOf(INVENTORY_SORT_KEYS),
+  gridSortKey: requireOneOf(INVENTORY_SORT_KEYS),
+};
+
 export function isValidInventoryViewState(state) {
-  return (
-    Object.keys(SORT_FIELDS_BY_LAYOUT).includes(state?.layout) &&
-    Object.values(SORT_FIELDS_BY_LAYOUT).every(field =>
-      INVENTORY_SORT_KEYS.includes(state[field]),
-    )
-  );
+  return findInvalidField(state, INVENTORY_VIEW_FIELDS) === null;
 }

@@ -1,41 +1,19 @@
-import { createSlice, current } from '@reduxjs/toolkit';
-import { DROP_COUNT_RANGE, THINNER_RATIOS } from '../utils/drops/dropLimits';
+import { createSlice } from '@reduxjs/toolkit';
+import { isValidDropCount, THINNER_RATIOS } from '../utils/drops/dropLimits';
 import { distributePercents } from '../utils/ratios/distributePercents';
 import { isValidRatio } from '../utils/ratios/isValidRatio';
 import { MAX_PAINT_COUNT, MIN_PAINT_COUNT } from '../utils/ratios/ratioLimits';
 import {
   appendComponent,
+  findComponent,
   getMaxPercent,
-  moveComponent,
+  hasPaint,
   removeComponent,
 } from '../utils/ratios/rebalance';
+import { allowNull, isString, requireOneOf } from '../utils/records/fieldRules';
+import { findInvalidField } from '../utils/records/validateRecords';
 import { selectCustomColors } from './customColorsSlice';
-
-const findComponent = ({ components }, catalogId) =>
-  components.find(component => component.catalogId === catalogId);
-
-const hasPaint = (state, catalogId) =>
-  findComponent(state, catalogId) !== undefined;
-
-const omitId = (catalogIds, omittedId) =>
-  catalogIds.filter(catalogId => catalogId !== omittedId);
-
-function applyRatio(state, { components, lockedIds }) {
-  state.components = components;
-  state.lockedIds = lockedIds;
-  state.adjustment = null;
-}
-
-/** Rebalances from the start of the adjustment, so rounding errors do not accumulate. */
-function adjustPercent(state, catalogId, percent) {
-  const { components, lockedIds, adjustment } = current(state);
-  const startRatio =
-    adjustment?.catalogId === catalogId
-      ? adjustment.startRatio
-      : { components, lockedIds };
-  applyRatio(state, moveComponent(startRatio, catalogId, percent));
-  state.adjustment = { catalogId, startRatio };
-}
+import { applyRatio, ratioReducers } from './mixRatioReducers';
 
 function replaceSlotPaint(state, previousId, catalogId) {
   if (hasPaint(state, catalogId)) {
@@ -67,44 +45,16 @@ export const mixSlice = createSlice({
     thinnerRatio: 0,
   },
   reducers: {
-    resetAdjustment(state) {
-      state.adjustment = null;
-    },
-    dragPercent(state, { payload: { catalogId, percent } }) {
-      if (hasPaint(state, catalogId)) {
-        adjustPercent(state, catalogId, percent);
-      }
-    },
-    stepPercent(state, { payload: { catalogId, delta } }) {
-      const component = findComponent(state, catalogId);
-      if (component) {
-        adjustPercent(state, catalogId, component.percent + delta);
-      }
-    },
-    enterPercent(state, { payload: { catalogId, percent } }) {
-      if (hasPaint(state, catalogId)) {
-        applyRatio(state, moveComponent(state, catalogId, percent));
-        state.lockedIds = [...omitId(state.lockedIds, catalogId), catalogId];
-      }
-    },
-    toggleLock(state, { payload: catalogId }) {
-      if (!hasPaint(state, catalogId)) {
-        return;
-      }
-      state.lockedIds = state.lockedIds.includes(catalogId)
-        ? omitId(state.lockedIds, catalogId)
-        : [...state.lockedIds, catalogId];
-      state.adjustment = null;
-    },
+    ...ratioReducers,
     addPaint(state, { payload: catalogId }) {
-      const hasFreeSlot = state.components.length < MAX_PAINT_COUNT;
-      if (hasFreeSlot && !hasPaint(state, catalogId)) {
+      const isBelowMaximum = state.components.length < MAX_PAINT_COUNT;
+      if (isBelowMaximum && !hasPaint(state, catalogId)) {
         applyRatio(state, appendComponent(state, catalogId));
       }
     },
     removePaint(state, { payload: catalogId }) {
-      const hasSpareSlot = state.components.length > MIN_PAINT_COUNT;
-      if (hasSpareSlot && hasPaint(state, catalogId)) {
+      const isAboveMinimum = state.components.length > MIN_PAINT_COUNT;
+      if (isAboveMinimum && hasPaint(state, catalogId)) {
         applyRatio(state, removeComponent(state, catalogId));
       }
     },
@@ -181,14 +131,13 @@ export const selectIsLimitedByLock = (state, catalogId) =>
   selectMaxPercent(state, catalogId) <
   getMaxPercent({ ...state.mix, lockedIds: [] }, catalogId);
 
+const MIX_FIELDS = {
+  adjustment: allowNull(adjustment => isValidRatio(adjustment?.startRatio)),
+  customColorId: allowNull(isString),
+  dropCount: isValidDropCount,
+  thinnerRatio: requireOneOf(THINNER_RATIOS),
+};
+
 export function isValidMixState(state) {
-  return (
-    isValidRatio(state) &&
-    (state.adjustment === null || isValidRatio(state.adjustment?.startRatio)) &&
-    (state.customColorId === null || typeof state.customColorId === 'string') &&
-    Number.isInteger(state.dropCount) &&
-    state.dropCount >= DROP_COUNT_RANGE.min &&
-    state.dropCount <= DROP_COUNT_RANGE.max &&
-    THINNER_RATIOS.includes(state.thinnerRatio)
-  );
+  return isValidRatio(state) && findInvalidField(state, MIX_FIELDS) === null;
 }

@@ -1,5 +1,14 @@
 import { createSlice } from '@reduxjs/toolkit';
+import {
+  allowNull,
+  isBoolean,
+  isHex,
+  isString,
+  requireArrayOf,
+  requireOneOf,
+} from '../utils/records/fieldRules';
 import { FREE_LIMITS } from '../utils/records/limits';
+import { findInvalidField } from '../utils/records/validateRecords';
 import {
   DEFAULT_POOL_OPTIONS,
   SEARCHABLE_PAINT_TYPES,
@@ -48,21 +57,18 @@ export function selectMaxPaintCount(state) {
     : Math.min(maxPaintCount, FREE_LIMITS.recipePaintCount);
 }
 
-const isString = value => typeof value === 'string';
-const isOptionalString = value => value === null || isString(value);
+const SEARCH_OPTION_FIELDS = {
+  targetKind: requireOneOf(TARGET_KINDS),
+  targetPaintId: allowNull(isString),
+  colorText: isString,
+  imageHex: allowNull(isHex),
+  standardId: allowNull(isString),
+  maxPaintCount: requireOneOf(RECIPE_PAINT_COUNTS),
+  paintTypes: requireArrayOf(requireOneOf(SEARCHABLE_PAINT_TYPES)),
+  makers: requireArrayOf(isString),
+  isOwnedOnly: isBoolean,
+};
 
 export function isValidSearchOptionsState(state) {
-  return (
-    TARGET_KINDS.includes(state?.targetKind) &&
-    isOptionalString(state.targetPaintId) &&
-    isString(state.colorText) &&
-    (state.imageHex === null || /^#[0-9A-F]{6}$/.test(state.imageHex)) &&
-    isOptionalString(state.standardId) &&
-    RECIPE_PAINT_COUNTS.includes(state.maxPaintCount) &&
-    Array.isArray(state.paintTypes) &&
-    state.paintTypes.every(type => SEARCHABLE_PAINT_TYPES.includes(type)) &&
-    Array.isArray(state.makers) &&
-    state.makers.every(isString) &&
-    typeof state.isOwnedOnly === 'boolean'
-  );
+  return findInvalidField(state, SEARCH_OPTION_FIELDS) === null;
 }

@@ -35,6 +35,16 @@ test.each([
   });
 });
 
+test.each([
+  ['0.02', 0.011, 2],
+  ['32.97', 0.033, 999],
+])(
+  'accepts %s ml, the displayed limit for drops of %f ml',
+  (text, dropMl, dropCount) => {
+    expect(parseAmount(text, { unit: 'ml', dropMl }).dropCount).toBe(dropCount);
+  },
+);
+
 test('treats an empty amount as neither a count nor an error', () => {
   expect(parseAmount('', ML)).toEqual({ dropCount: null, isInvalid: false });
 });
@@ -43,9 +53,9 @@ test('parses every formatted ml amount back to its drop count', () => {
   fc.assert(
     fc.property(
       fc.integer({ min: 2, max: 999 }),
-      fc.integer({ min: 1, max: 20 }),
-      (dropCount, dropHundredths) => {
-        const options = { unit: 'ml', dropMl: dropHundredths / 100 };
+      fc.integer({ min: 10, max: 200 }),
+      (dropCount, dropThousandths) => {
+        const options = { unit: 'ml', dropMl: dropThousandths / 1000 };
         const text = formatAmount(dropCount, options);
 
         expect(parseAmount(text, options).dropCount).toBe(dropCount);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { calculateSum } from '../../../src/utils/ratios/calculateSum';
+import { calculateSum } from '../../../src/utils/collections/calculateSum';
 import { distributePercents } from '../../../src/utils/ratios/distributePercents';
 
 test.each([

@@ -36,7 +36,7 @@ function parseEntries(rawEntries) {
   }
   for (const key of INTERFACE_KEYS) {
     const value = parseStoredJson(rawEntries[getStorageKey(key)]);
-    if (value !== null && INTERFACE_VALIDATORS[key](value)) {
+    if (INTERFACE_VALIDATORS[key](value)) {
       state[key] = value;
     }
   }

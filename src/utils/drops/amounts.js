@@ -1,5 +1,7 @@
 import { parseNumberInput } from '../input/parseNumberInput';
-import { DROP_COUNT_RANGE } from './dropLimits';
+import { DROP_COUNT_RANGE, isValidDropCount } from './dropLimits';
+
+const ML_RANGE = { min: 0, max: Infinity, isInteger: false };
 
 // Removes binary floating-point error: 0.075 / 0.05 is 1.4999999999999998.
 const removeFloatError = value => Number(value.toFixed(9));
@@ -28,12 +30,13 @@ export function parseAmount(text, { unit, dropMl }) {
     const { value, isInvalid } = parseNumberInput(text, DROP_COUNT_RANGE);
     return { dropCount: value, isInvalid };
   }
-  const { value, isInvalid } = parseNumberInput(text, {
-    min: convertDropsToMl(DROP_COUNT_RANGE.min, dropMl),
-    max: convertDropsToMl(DROP_COUNT_RANGE.max, dropMl),
-    isInteger: false,
-  });
-  const dropCount =
-    value === null ? null : Math.round(removeFloatError(value / dropMl));
-  return { dropCount, isInvalid };
+  const { value, isInvalid } = parseNumberInput(text, ML_RANGE);
+  if (value === null) {
+    return { dropCount: null, isInvalid };
+  }
+  // The range applies to the rounded count, because formatMl rounds: 999 drops of 0.033 ml show as 32.97.
+  const dropCount = Math.round(removeFloatError(value / dropMl));
+  return isValidDropCount(dropCount)
+    ? { dropCount, isInvalid: false }
+    : { dropCount: null, isInvalid: true };
 }

@@ -2,7 +2,7 @@ import { calculateHexDeltaE, roundDeltaE } from '../color/deltaE';
 import { mixColors } from '../color/mixColors';
 import { calculateSum } from '../collections/calculateSum';
 import { TOTAL_PERCENT } from '../ratios/ratioLimits';
-import { DROP_COUNT_RANGE } from './dropLimits';
+import { isValidDropCount } from './dropLimits';
 
 const MAX_ROUNDING_DELTA_E = 2;
 
@@ -27,8 +27,7 @@ function calculateRoundingDeltaE(components, requestedCount) {
 /** Terminates within 99 steps, because every multiple of 100 drops is exact. Ties go to the larger count. */
 function findNearestAccurateCount(components, requestedCount) {
   const isAccurate = count =>
-    count >= DROP_COUNT_RANGE.min &&
-    count <= DROP_COUNT_RANGE.max &&
+    isValidDropCount(count) &&
     calculateRoundingDeltaE(components, count) <= MAX_ROUNDING_DELTA_E;
   for (let distance = 1; ; distance++) {
     const candidates = [requestedCount + distance, requestedCount - distance];

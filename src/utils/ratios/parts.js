@@ -3,7 +3,16 @@ import { parseNumberInput } from '../input/parseNumberInput';
 
 export const PART_RANGE = { min: 0.1, max: 999, isInteger: false };
 
-const PART_SEPARATOR = /[\s:∶/+対对比대]+/;
+const PART_SEPARATOR = /[\s:∶;/+%対对對比대]+|to|(?<=\d)-(?=\d)/i;
+const COMMA = /[,、]/;
+
+// A ratio has at least two parts, so a comma is a decimal comma only beside another separator.
+function splitParts(text) {
+  const partTexts = text.split(PART_SEPARATOR).filter(Boolean);
+  return partTexts.length === 1
+    ? partTexts[0].split(COMMA).filter(Boolean)
+    : partTexts;
+}
 
 /**
  * Parses a ratio such as "7:2:1" that has one part for each of paintCount paints.
@@ -11,7 +20,7 @@ const PART_SEPARATOR = /[\s:∶/+対对比대]+/;
  *   Both are null for empty text.
  */
 export function parseParts(text, paintCount) {
-  const partTexts = normalizeInput(text).split(PART_SEPARATOR).filter(Boolean);
+  const partTexts = splitParts(normalizeInput(text));
   if (partTexts.length === 0) {
     return { parts: null, error: null };
   }

@@ -5,6 +5,12 @@ import { MIN_PERCENT, TOTAL_PERCENT } from './ratioLimits';
 
 const getPercents = components => components.map(({ percent }) => percent);
 
+export const findComponent = ({ components }, catalogId) =>
+  components.find(component => component.catalogId === catalogId);
+
+export const hasPaint = (ratio, catalogId) =>
+  findComponent(ratio, catalogId) !== undefined;
+
 function omitComponents(components, catalogIds) {
   return components.filter(({ catalogId }) => !catalogIds.includes(catalogId));
 }

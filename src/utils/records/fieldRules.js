@@ -22,6 +22,8 @@ export const isOptionalName = value =>
 
 export const allowNull = isValid => value => value === null || isValid(value);
 export const requireOneOf = values => value => values.includes(value);
+export const requireArrayOf = isValid => value =>
+  Array.isArray(value) && value.every(isValid);
 export const requireNumber = (min, max) => value =>
   Number.isFinite(value) && value >= min && value <= max;
 export const requireInteger = (min, max) => value =>
