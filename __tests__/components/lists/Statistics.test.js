@@ -40,7 +40,7 @@ test('the empty state leads to My Paints', async () => {
   expect(screen.getByRole('tab', { name: 'My Paints' })).toBeSelected();
 });
 
-test('a free user sees the manufacturer breakdown only', async () => {
+test('a free user sees the maker breakdown only', async () => {
   await renderStatistics();
 
   expect(
@@ -70,10 +70,10 @@ test('a premium user also sees color families and categories', async () => {
 test('a breakdown keeps its values when it changes from bars to a donut', async () => {
   const { press } = await renderStatistics();
 
-  await press('Show Manufacturer as a donut');
+  await press('Show Maker as a donut');
 
   expect(
-    screen.getByRole('button', { name: 'Show Manufacturer as bars' }),
+    screen.getByRole('button', { name: 'Show Maker as bars' }),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('GSI Creos: 2 paints')).toBeOnTheScreen();
 });

@@ -51,7 +51,7 @@ test('names an unknown term, and accepts a picked paint for it', async () => {
 });
 
 test.each([
-  ['C1 85% + C13 10%', 'The percents add up to 95%, not 100%.'],
+  ['C1 85% + C13 10%', 'The percentages add up to 95%, not 100%.'],
   ['C1 85% + $t(tabs.mix)', /^“\$t\(tabs.mix\)” has no amount/],
   ['x'.repeat(501), 'This has 501 characters. The limit is 500.'],
 ])('refuses an invalid recipe with its cause (%#)', async (text, message) => {

@@ -87,7 +87,7 @@ test.each([
 test('does not offer a camera that the device lacks', async () => {
   await renderSampler({ failures: ['noCamera'] });
 
-  expect(screen.getByText('This device has no camera.')).toBeOnTheScreen();
+  expect(screen.getByText('This phone has no camera.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Take a photo' })).toBeNull();
 });
 

@@ -53,7 +53,7 @@ describe('preferences', () => {
     });
 
     await press(/^Language/);
-    await press('Same as device', 'radio');
+    await press('Same as phone', 'radio');
 
     expect((await readStoredState()).settings.language).toBeNull();
   });
