@@ -15,6 +15,7 @@ async function openStandardPicker(app) {
 
 async function chooseStandard(app) {
   await openStandardPicker(app);
+  await app.fill(app.t('standards.searchLabel'), 'rlm76');
   await app.press('RLM 76');
 }
 

@@ -33,7 +33,7 @@ export function ScreenHeader({ title, dismiss, actions }) {
             variant={dismiss ? 'heading' : 'title'}
             isCentered={Boolean(dismiss)}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={dismiss ? 1.4 : 1.15}
           >
             {title}
           </AppText>

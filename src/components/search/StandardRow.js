@@ -5,6 +5,7 @@ import { SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { Swatch } from '../common/Swatch';
 import { Touchable } from '../common/Touchable';
+import { WrappingRow } from '../common/WrappingRow';
 
 export function StandardRow({ standard, onPress }) {
   const { t } = useTranslation();
@@ -13,15 +14,22 @@ export function StandardRow({ standard, onPress }) {
   return (
     <Touchable aria-label={standardId} onPress={onPress} style={styles.row}>
       <Swatch hex={standard.hex} />
-      <View style={styles.labels}>
-        <AppText variant="bodyStrong">{standardId}</AppText>
-        <AppText variant="caption" color="textSecondary">
-          {t(`standards.system.${standard.system}`)}
-        </AppText>
-      </View>
-      <AppText variant="label" color="textSecondary" isTabular>
-        {standard.hex}
-      </AppText>
+      <WrappingRow
+        minWidth={120}
+        style={styles.labels}
+        trailing={
+          <AppText variant="label" color="textSecondary" isTabular>
+            {standard.hex}
+          </AppText>
+        }
+      >
+        <View style={styles.labels}>
+          <AppText variant="bodyStrong">{standardId}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t(`standards.system.${standard.system}`)}
+          </AppText>
+        </View>
+      </WrappingRow>
     </Touchable>
   );
 }
