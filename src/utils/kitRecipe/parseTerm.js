@@ -13,7 +13,8 @@ const UNIT_BY_WORD = new Map([
   ['cc', 'ml'],
 ]);
 
-const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`;
+// The lookbehinds in these patterns keep matching linear on a run of digits or punctuation.
+const NUMBER = String.raw`(?<!\d)(\d+(?:[.,]\d+)?)`;
 const UNIT = `(${[...UNIT_BY_WORD.keys()].join('|')})`;
 const TRACE =
   '(?:(?:ごく|極|极)?(?:少量|微量)|少々|少许|少許|극?소량|(?:a )?(?:very )?(?:small amount|little|touch|trace|bit|hint|dash)(?: of)?)';
@@ -22,7 +23,7 @@ const createPattern = source => new RegExp(`^${source}$`, 'i');
 
 // "White (85%)", "C1 85%", "XF-2: 7 parts"
 const UNIT_SUFFIX = createPattern(
-  String.raw`(.*?)[ :=.-]*\(? ?${NUMBER} ?${UNIT} ?\)?`,
+  String.raw`(.*?)(?<![ :=.-])[ :=.-]*\(? ?${NUMBER} ?${UNIT} ?\)?`,
 );
 // "85% C1", "7 parts of XF-2"
 const UNIT_PREFIX = createPattern(
@@ -37,7 +38,9 @@ const PART_PREFIX = createPattern(
   String.raw`${NUMBER}(?: ?x | ?× ?| (?=[a-z]{1,3}-?\d))(.+)`,
 );
 // "ブルー(少量)", "a touch of Blue"
-const TRACE_SUFFIX = createPattern(String.raw`(.*?)[ :]*\(?${TRACE}\)?`);
+const TRACE_SUFFIX = createPattern(
+  String.raw`(.*?)(?<![ :])[ :]*\(?${TRACE}\)?`,
+);
 const TRACE_PREFIX = createPattern(`${TRACE} (.+)`);
 
 function createTerm(paintText, amountText, unitWord) {

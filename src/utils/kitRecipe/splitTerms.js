@@ -5,9 +5,13 @@ const SEPARATOR = /[+;、\n]|,(?!\d)|(?<!\d),| and /;
 // These also occur inside a paint's label, so they separate only two complete terms.
 const OPTIONAL_SEPARATOR = / ?[/&・] ?| (?:to |with )?/g;
 
+// Bounds the work on text that is not a recipe.
+const MAX_TERM_WORD_COUNT = 12;
+
 /** Splits terms that have no operator between them, such as "XF-2:7 XF-23:3" or "70% C1 30% C5". */
 function splitAdjacentTerms(text) {
-  for (const match of text.matchAll(OPTIONAL_SEPARATOR)) {
+  const matches = Array.from(text.matchAll(OPTIONAL_SEPARATOR));
+  for (const match of matches.slice(0, MAX_TERM_WORD_COUNT)) {
     const firstText = text.slice(0, match.index);
     const firstTerm = parseTerm(firstText);
     if (isCompleteTerm(firstTerm)) {
