@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 import { createTimestamp } from '../utils/records/createTimestamp';
 import { createUuid } from '../utils/records/createUuid';
-import { removeRecords, updateRecord } from '../utils/records/editRecords';
+import { removeRecords, reviseRecord } from '../utils/records/editRecords';
 import { createPlainReducer } from './createPlainReducer';
 
 export const createCustomColor = createAction(
@@ -40,7 +40,7 @@ export const customColorsReducer = createPlainReducer([], {
       ? colors
       : [...colors, newColor],
   [updateCustomColor.type]: (colors, { id, changes }) =>
-    updateRecord(colors, 'id', id, () => changes),
+    reviseRecord(colors, id, changes),
   [deleteCustomColor.type]: (colors, id) =>
     removeRecords(colors, color => color.id === id),
 });

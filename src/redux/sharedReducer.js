@@ -2,6 +2,7 @@ import { applyBackup } from '../utils/backup/applyBackup';
 import {
   addQuantities,
   removeRecords,
+  reviseRecord,
   updateRecord,
 } from '../utils/records/editRecords';
 import { revertDiffs } from '../utils/records/revertDiffs';
@@ -67,10 +68,10 @@ function markUserPaintDeleted(state, { id, updatedAt }) {
   const refersToPaint = record => record.catalogId === id;
   return {
     ...state,
-    userPaints: updateRecord(state.userPaints, 'id', id, () => ({
+    userPaints: reviseRecord(state.userPaints, id, {
       isDeleted: true,
       updatedAt,
-    })),
+    }),
     ownedPaints: removeRecords(state.ownedPaints, refersToPaint),
     barcodeLinks: removeRecords(state.barcodeLinks, refersToPaint),
   };

@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import { createTimestamp } from '../utils/records/createTimestamp';
-import { updateRecord } from '../utils/records/editRecords';
+import { reviseRecord } from '../utils/records/editRecords';
 import { createPlainReducer } from './createPlainReducer';
 
 export const updateUserPaint = createAction(
@@ -12,7 +12,7 @@ export const updateUserPaint = createAction(
 
 export const userPaintsReducer = createPlainReducer([], {
   [updateUserPaint.type]: (userPaints, { id, changes }) =>
-    updateRecord(userPaints, 'id', id, () => changes),
+    reviseRecord(userPaints, id, changes),
 });
 
 /** Includes deleted paints, which recipes and shopping items may still refer to. */

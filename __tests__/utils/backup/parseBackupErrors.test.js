@@ -60,6 +60,7 @@ test.each([
   ['ownedPaints', 2, 'note', 5],
   ['ownedPaints', 0, 'addedAt', '01/09/2027'],
   ['ownedPaints', 0, 'addedAt', '2027-13-09T12:30:00Z'],
+  ['ownedPaints', 0, 'addedAt', '2027-02-30T12:30:00.000Z'],
   ['shoppingItems', 0, 'quantity', 0],
   ['shoppingItems', 0, 'catalogId', undefined],
   ['customColors', 0, 'hex', '#12GG00'],

@@ -1,5 +1,6 @@
 // Converts a value as another program may write it to the form that the record rules expect.
-// A value that cannot be converted is returned unchanged, for those rules to reject.
+// A value that cannot be converted is returned unchanged or as null, for those rules to reject.
+import { isTimestamp } from '../records/fieldRules';
 
 // ISO 8601, with or without separators. Everything after the date is optional.
 const DATE = String.raw`(\d{4})-?(\d\d)-?(\d\d)`;
@@ -16,13 +17,24 @@ function normalizeHex(value) {
     : value;
 }
 
+// Date reads February 30 as March 2, and on Hermes month 13 as January.
+function isCalendarDate(date) {
+  return new Date(`${date}T00:00:00.000Z`).toJSON()?.startsWith(date);
+}
+
 /** A timestamp without a zone is in local time. */
 function normalizeTimestamp(value) {
+  if (isTimestamp(value) && new Date(value).toJSON() === value) {
+    return value;
+  }
   const match = typeof value === 'string' && TIMESTAMP_PATTERN.exec(value);
   if (!match) {
     return value;
   }
-  const [year, month, day] = match.slice(1, 4);
+  const date = match.slice(1, 4).join('-');
+  if (!isCalendarDate(date)) {
+    return null;
+  }
   const [hours = '00', minutes = '00', seconds = '00', fraction = ''] =
     match.slice(4, 8);
   const [utcMark = '', offsetHours, offsetMinutes = '00'] = match.slice(8);
@@ -32,7 +44,7 @@ function normalizeTimestamp(value) {
     : utcMark.toUpperCase();
   // Engines agree on this one format only. toJSON gives null for an invalid date.
   return new Date(
-    `${year}-${month}-${day}T${hours}:${minutes}:${seconds}.${milliseconds}${zone}`,
+    `${date}T${hours}:${minutes}:${seconds}.${milliseconds}${zone}`,
   ).toJSON();
 }
 

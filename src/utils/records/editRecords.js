@@ -22,6 +22,20 @@ export function updateRecord(records, keyField, key, getChanges) {
   return nextRecords;
 }
 
+/**
+ * Merges changes, which include updatedAt, into the record with this id. updatedAt always increases,
+ * so that the edit wins a later Merge even if the record came from a phone whose clock is ahead.
+ */
+export function reviseRecord(records, id, changes) {
+  return updateRecord(records, 'id', id, record => {
+    const time = Math.max(
+      Date.parse(changes.updatedAt),
+      Date.parse(record.updatedAt) + 1,
+    );
+    return { ...changes, updatedAt: new Date(time).toISOString() };
+  });
+}
+
 /** Removes the records that match isRemoved. A no-op returns records itself. */
 export function removeRecords(records, isRemoved) {
   const nextRecords = records.filter(record => !isRemoved(record));
