@@ -1,4 +1,4 @@
-import { findNearestFace } from '../../../src/utils/recipes/simplex';
+import { findNearestFace } from '../../../src/utils/recipes/geometry/simplex';
 
 function createPoints(coordinates) {
   return coordinates.map(([x, y, z]) => ({ x, y, z }));

@@ -1,6 +1,7 @@
 'worklet';
 
-import { calculateHexDeltaE } from './deltaE';
+import { calculateDeltaE } from './deltaE';
+import { convertHexToLab } from './lab';
 
 // Above this meanComponentDeltaE the mixing formula is a poor prediction of real paint.
 export const MAX_RELIABLE_MEAN_COMPONENT_DELTA_E = 16;
@@ -10,9 +11,10 @@ export const MAX_RELIABLE_MEAN_COMPONENT_DELTA_E = 16;
  * @param {{hex: string, percent: number}[]} components
  */
 export function calculateMeanComponentDeltaE(components, mixedHex) {
+  const mixedLab = convertHexToLab(mixedHex);
   return components.reduce(
     (sum, { hex, percent }) =>
-      sum + (percent / 100) * calculateHexDeltaE(hex, mixedHex),
+      sum + (percent / 100) * calculateDeltaE(convertHexToLab(hex), mixedLab),
     0,
   );
 }

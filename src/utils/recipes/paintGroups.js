@@ -3,7 +3,7 @@
 import { calculateDeltaE } from '../color/deltaE';
 import { convertHexToLab } from '../color/lab';
 import { convertHexToLogRgb } from '../color/mixColors';
-import { addToShortlist, createShortlist } from './shortlist';
+import { addToShortlist, createShortlist } from './candidates/shortlist';
 
 /**
  * Converts the pool to the solver's paints, which are also log RGB colors, and
@@ -32,7 +32,6 @@ export function createPaintGroups(pool, ownedPaintIds) {
       r,
       g,
       b,
-      lab: null,
     });
   }
   return Array.from(paintsBySolvent.values()).filter(
@@ -40,19 +39,11 @@ export function createPaintGroups(pool, ownedPaintIds) {
   );
 }
 
-// Most paints of a large pool never need these two values, so both are lazy.
-
-export function getPaintLab(paint) {
-  if (paint.lab === null) {
-    paint.lab = convertHexToLab(paint.hex);
-  }
-  return paint.lab;
-}
-
+/** Computed on demand, because most paints of a large pool never need it. */
 export function getTargetDeltaE(target, paint) {
   let deltaE = target.deltaEByPaint.get(paint.index);
   if (deltaE === undefined) {
-    deltaE = calculateDeltaE(target.lab, getPaintLab(paint));
+    deltaE = calculateDeltaE(target.lab, convertHexToLab(paint.hex));
     target.deltaEByPaint.set(paint.index, deltaE);
   }
   return deltaE;

@@ -1,10 +1,9 @@
 'worklet';
 
-import { calculateDeltaE } from '../color/deltaE';
 import { formatHex } from '../color/hex';
-import { convertSrgbToLab } from '../color/lab';
+import { calculateMeanComponentDeltaE } from '../color/meanComponentDeltaE';
 import { convertLogRgbToSrgb, mixLogColors } from '../color/mixColors';
-import { getPaintLab } from './paintGroups';
+import { countMissingPaints } from './paintGroups';
 
 const RECIPE_COUNT = 5;
 
@@ -19,24 +18,19 @@ function compareRanks(rankA, rankB) {
 }
 
 function createEntry({ paints, percents, deltaE }) {
-  const rgb = convertLogRgbToSrgb(mixLogColors(paints, percents));
-  const lab = convertSrgbToLab(rgb);
-  let missingCount = 0;
-  let meanComponentDeltaE = 0;
-  for (let index = 0; index < paints.length; index++) {
-    const paint = paints[index];
-    missingCount += paint.missingCount;
-    meanComponentDeltaE +=
-      (percents[index] / 100) * calculateDeltaE(getPaintLab(paint), lab);
-  }
+  const hex = formatHex(convertLogRgbToSrgb(mixLogColors(paints, percents)));
+  const components = paints.map((paint, index) => ({
+    hex: paint.hex,
+    percent: percents[index],
+  }));
   return {
     deltaE,
     paintCount: paints.length,
-    missingCount,
-    meanComponentDeltaE,
+    missingCount: countMissingPaints(paints),
+    meanComponentDeltaE: calculateMeanComponentDeltaE(components, hex),
     paints,
     percents,
-    rgb,
+    hex,
   };
 }
 
@@ -86,10 +80,14 @@ export function getTopEntries(ranking) {
   return ranking.slice(0, RECIPE_COUNT);
 }
 
+export function filterRankingBySolvent(ranking, solvent) {
+  return ranking.filter(entry => entry.paints[0].solvent === solvent);
+}
+
 export function formatRecipe({
   paints,
   percents,
-  rgb,
+  hex,
   deltaE,
   meanComponentDeltaE,
 }) {
@@ -98,7 +96,7 @@ export function formatRecipe({
     .sort((componentA, componentB) => componentB.percent - componentA.percent);
   return {
     components,
-    hex: formatHex(rgb),
+    hex,
     deltaE,
     solvent: paints[0].solvent,
     meanComponentDeltaE,

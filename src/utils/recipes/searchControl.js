@@ -9,3 +9,8 @@ export function shouldStop(search) {
   }
   return search.isStopped;
 }
+
+/** Reports progress. The passes are preparation, one per paint count, and the distant search. */
+export function reportPass({ maxPaintCount, onProgress }, completedPassCount) {
+  onProgress(completedPassCount / (maxPaintCount + 1));
+}

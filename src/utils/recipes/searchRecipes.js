@@ -1,12 +1,12 @@
 'worklet';
 
+import { createTarget } from './model/target';
 import { createPaintGroups } from './paintGroups';
+import { removeRedundantRecipes } from './passes/removeRedundantRecipes';
+import { searchDistant } from './passes/searchDistant';
+import { searchRegions } from './passes/searchRegions';
 import { formatRecipe, getMaxDeltaE, getTopEntries } from './ranking';
-import { removeRedundantRecipes } from './removeRedundantRecipes';
-import { SEARCH_TIMEOUT_MS, shouldStop } from './searchControl';
-import { searchDistant } from './searchDistant';
-import { searchRegions } from './searchRegions';
-import { createTarget } from './target';
+import { reportPass, SEARCH_TIMEOUT_MS, shouldStop } from './searchControl';
 
 // Beyond this deltaE, linear models can miss the best recipes.
 const MAX_LINEAR_DELTA_E = 8;
@@ -59,7 +59,7 @@ export function searchRecipes(request) {
     getMaxDeltaE(search.ranking) > MAX_LINEAR_DELTA_E &&
     !shouldStop(search)
   ) {
-    search.onProgress(search.maxPaintCount / (search.maxPaintCount + 1));
+    reportPass(search, search.maxPaintCount);
     searchDistant(search, groups);
   }
   removeRedundantRecipes(search);

@@ -1,11 +1,11 @@
 'worklet';
 
-import { mixLogColors } from '../color/mixColors';
+import { mixLogColors } from '../../color/mixColors';
+import { findNearestFace } from '../geometry/simplex';
+import { calculateDotProduct, calculateLength } from '../geometry/vector';
+import { getPointPaints } from '../paintGroups';
 import { createLinearModel, projectPaints } from './linearModel';
-import { getPointPaints } from './paintGroups';
-import { findNearestFace } from './simplex';
 import { calculateResidual } from './target';
-import { calculateDotProduct, calculateLength } from './vector';
 
 const MAX_SIMPLEX_SIZE = 4;
 const MAX_FACE_EXCHANGE_COUNT = 20;

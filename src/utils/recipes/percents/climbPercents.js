@@ -1,8 +1,8 @@
 'worklet';
 
-import { roundDeltaE } from '../color/deltaE';
-import { mixLogColors } from '../color/mixColors';
-import { calculateMixDeltaE } from './target';
+import { roundDeltaE } from '../../color/deltaE';
+import { mixLogColors } from '../../color/mixColors';
+import { calculateMixDeltaE } from '../model/target';
 
 const STEP_SIZES = [4, 2, 1];
 

@@ -1,15 +1,16 @@
 'worklet';
 
-import { addToBeam, createBeams } from './beam';
+import { addToBeam, createBeams } from '../candidates/beam';
+import { evaluateBeams } from '../candidates/evaluateCandidates';
 import {
   createDirectionGrid,
   findOppositeCells,
   removeNearestPoint,
-} from './directionGrid';
-import { evaluateBeams, getSearchRadius } from './evaluateCandidates';
-import { canEnterRanking } from './ranking';
-import { getRegionPoints } from './regions';
-import { shouldStop } from './searchControl';
+} from '../geometry/directionGrid';
+import { getRegionPoints } from '../model/regions';
+import { getSearchRadius } from '../model/searchRadius';
+import { canEnterRanking } from '../ranking';
+import { shouldStop } from '../searchControl';
 
 const MIN_WEIGHT = 0.01;
 const BATCH_GROWTH_FACTOR = 2;
@@ -32,9 +33,7 @@ function collectPairs(anchor, cells, radius, beams) {
       const gain = squaredDistance - dotProduct;
       const squaredLength = gain + point.distance * point.distance - dotProduct;
       const weight =
-        gain > MIN_WEIGHT * squaredLength && squaredLength > 0
-          ? gain / squaredLength
-          : MIN_WEIGHT;
+        squaredLength > 0 ? Math.max(gain / squaredLength, MIN_WEIGHT) : 0.5;
       const remainder =
         squaredDistance + weight * (weight * squaredLength - 2 * gain);
       const beam = beams[anchor.paint.missingCount + point.paint.missingCount];

@@ -1,14 +1,14 @@
 'worklet';
 
-import { convertLogRgbToSrgb } from '../color/mixColors';
-import { convertSrgbToLinear } from '../color/srgb';
-import { calculateResidual } from './target';
+import { convertLogRgbToSrgb } from '../../color/mixColors';
+import { convertSrgbToLinear } from '../../color/srgb';
 import {
   addScaledVector,
   calculateDotProduct,
   calculateLength,
   scaleVector,
-} from './vector';
+} from '../geometry/vector';
+import { calculateResidual } from './target';
 
 const LOG_STEP = 0.001;
 

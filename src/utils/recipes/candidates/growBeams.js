@@ -1,12 +1,11 @@
 'worklet';
 
-import { addToBeam, createBeams, selectParents } from './beam';
-import { evaluateBeams } from './evaluateCandidates';
-import { countMissingPaints, getPointPaints } from './paintGroups';
-import { getRegionPoints } from './regions';
-import { shouldStop } from './searchControl';
-import { factorizeSimplex, solveAffineWeights } from './simplex';
-import { calculateDotProduct, ORIGIN } from './vector';
+import { factorizeSimplex, solveAffineWeights } from '../geometry/simplex';
+import { calculateDotProduct, ORIGIN } from '../geometry/vector';
+import { getRegionPoints } from '../model/regions';
+import { countMissingPaints, getPointPaints } from '../paintGroups';
+import { shouldStop } from '../searchControl';
+import { addToBeam, createBeams } from './beam';
 
 // A point this close to the parent's affine hull adds no direction to it.
 const MIN_SQUARED_HEIGHT = 1e-6;
@@ -57,39 +56,15 @@ function extendCandidate(parent, points, beams) {
   }
 }
 
-/** Selects the nearest owned paints, the nearest missing paints and those of the region's face. */
-function selectSingleParents(region, width) {
+/** Extends each parent {points, weights} by each paint of the region, to paintCount paints. */
+export function growBeams(search, region, parents, paintCount, width) {
   const points = getRegionPoints(region);
-  const facePaints = getPointPaints(region.face.points);
-  const selectedPoints = new Set([
-    ...points.filter(point => point.paint.missingCount === 0).slice(0, width),
-    ...points.filter(point => point.paint.missingCount === 1).slice(0, width),
-    ...points.filter(point => facePaints.includes(point.paint)),
-  ]);
-  return Array.from(selectedPoints, point => ({
-    points: [point],
-    weights: [1],
-  }));
-}
-
-function growBeams(search, region, parents, paintCount, width) {
   const hasNextLevel = paintCount < search.maxPaintCount;
   const beams = createBeams(region, paintCount, hasNextLevel ? width : 0);
   for (const parent of parents) {
     if (!shouldStop(search)) {
-      extendCandidate(parent, region.points, beams);
+      extendCandidate(parent, points, beams);
     }
   }
   return beams;
-}
-
-/** Ranks the region's recipes of 3 paints, or of 4 after those of 3, by beam search. */
-export function searchBeam(search, region, paintCount, width) {
-  if (paintCount === 3) {
-    const singleParents = selectSingleParents(region, width);
-    region.beams = growBeams(search, region, singleParents, 2, width);
-  }
-  const parents = selectParents(region.beams);
-  region.beams = growBeams(search, region, parents, paintCount, width);
-  evaluateBeams(search, region, region.beams);
 }

@@ -1,6 +1,6 @@
 'worklet';
 
-import { createSetKey, getPointPaints } from './paintGroups';
+import { createSetKey, getPointPaints } from '../paintGroups';
 import { addToShortlist, createShortlist } from './shortlist';
 
 const MIN_EVALUATION_COUNT = 24;

@@ -1,9 +1,9 @@
 'worklet';
 
-import { roundDeltaE } from '../color/deltaE';
-import { selectBestRatio } from './climbPercents';
-import { listRatios, visitCombinations } from './combinatorics';
-import { addToRanking, getTopEntries } from './ranking';
+import { roundDeltaE } from '../../color/deltaE';
+import { listRatios, visitCombinations } from '../combinatorics';
+import { selectBestRatio } from '../percents/climbPercents';
+import { addToRanking, getTopEntries } from '../ranking';
 
 // Below this deltaE, the linear model has already found the best ratio of each subset.
 const MIN_UNCERTAIN_DELTA_E_BY_SIZE = { 2: 0.1, 3: 3 };

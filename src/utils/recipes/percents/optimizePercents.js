@@ -1,12 +1,12 @@
 'worklet';
 
-import { roundDeltaE } from '../color/deltaE';
-import { mixLogColors } from '../color/mixColors';
-import { calculateRoundingError, projectPaints } from './linearModel';
-import { minimizeDeltaE } from './minimizeDeltaE';
-import { factorizeSimplex } from './simplex';
-import { calculateMixDeltaE } from './target';
-import { calculateDotProduct } from './vector';
+import { roundDeltaE } from '../../color/deltaE';
+import { mixLogColors } from '../../color/mixColors';
+import { factorizeSimplex } from '../geometry/simplex';
+import { calculateDotProduct } from '../geometry/vector';
+import { calculateRoundingError, projectPaints } from '../model/linearModel';
+import { minimizeDeltaE } from '../model/minimizeDeltaE';
+import { calculateMixDeltaE } from '../model/target';
 
 export const DELTA_E_STEP = 0.1;
 // Allowance for the error of a linear model within its trust radius.

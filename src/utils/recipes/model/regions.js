@@ -1,14 +1,14 @@
 'worklet';
 
+import { calculateLength } from '../geometry/vector';
+import { findNearestPaints } from '../paintGroups';
 import { createLinearModelAt, projectPaints } from './linearModel';
 import {
   calculateLogDistance,
   minimizeDeltaE,
   mixFace,
 } from './minimizeDeltaE';
-import { findNearestPaints } from './paintGroups';
 import { calculateResidual } from './target';
-import { calculateLength } from './vector';
 
 // Up to this deltaE, a local minimum is taken to be the only one.
 const MAX_UNIMODAL_DELTA_E = 2;
@@ -27,6 +27,7 @@ function createRegion(target, paints, initialModel) {
     deltaE,
     points: null,
     beams: [],
+
     deltaEBySetKey: new Map(),
   };
 }

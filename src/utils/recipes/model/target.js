@@ -1,13 +1,13 @@
 'worklet';
 
-import { calculateDeltaE } from '../color/deltaE';
+import { calculateDeltaE } from '../../color/deltaE';
 import {
   convertHexToLab,
   convertLinearRgbToLab,
   convertSrgbToLab,
-} from '../color/lab';
-import { convertHexToLogRgb, convertLogRgbToSrgb } from '../color/mixColors';
-import { calculateLength, scaleVector } from './vector';
+} from '../../color/lab';
+import { convertHexToLogRgb, convertLogRgbToSrgb } from '../../color/mixColors';
+import { calculateLength, scaleVector } from '../geometry/vector';
 
 const LAB_STEP = 0.01;
 

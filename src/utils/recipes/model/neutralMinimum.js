@@ -1,10 +1,10 @@
 'worklet';
 
-import { calculateDeltaE } from '../color/deltaE';
-import { formatHex } from '../color/hex';
-import { convertSrgbToLab } from '../color/lab';
-import { convertLinearToSrgb } from '../color/srgb';
-import { findNearestFace } from './simplex';
+import { calculateDeltaE } from '../../color/deltaE';
+import { formatHex } from '../../color/hex';
+import { convertSrgbToLab } from '../../color/lab';
+import { convertLinearToSrgb } from '../../color/srgb';
+import { findNearestFace } from '../geometry/simplex';
 
 // Offsets of the red and blue channels from a grey, in bytes.
 const TINT_OFFSETS = [-24, -16, -10, -6, -3, 0, 3, 6, 10, 16, 24];

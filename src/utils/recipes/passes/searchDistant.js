@@ -1,20 +1,25 @@
 'worklet';
 
+import { addToShortlist, createShortlist } from '../candidates/shortlist';
+import { listRatios, visitCombinations } from '../combinatorics';
+import { findNeutralMinimum, solveTintWeights } from '../model/neutralMinimum';
+import { createTarget } from '../model/target';
+import { findNearestPaints } from '../paintGroups';
 import {
   climbPercents,
   listNeighbors,
   roundWeights,
   selectBestRatio,
-} from './climbPercents';
-import { listRatios, visitCombinations } from './combinatorics';
-import { findNeutralMinimum, solveTintWeights } from './neutralMinimum';
-import { findNearestPaints } from './paintGroups';
-import { addToRanking, getMaxDeltaE, getTopEntries } from './ranking';
+} from '../percents/climbPercents';
+import {
+  addToRanking,
+  filterRankingBySolvent,
+  getMaxDeltaE,
+  getTopEntries,
+} from '../ranking';
+import { shouldStop } from '../searchControl';
 import { rankBestRatio } from './removeRedundantRecipes';
-import { shouldStop } from './searchControl';
 import { searchRegions } from './searchRegions';
-import { addToShortlist, createShortlist } from './shortlist';
-import { createTarget } from './target';
 
 const WORKING_SET_SIZE = 12;
 const GRID_STEP_BY_PAINT_COUNT = { 2: 4, 3: 10 };
@@ -48,9 +53,7 @@ function climbFromGreyRecipes(search, groups, greyTarget) {
 
 /** Selects the paints of the best recipes so far, then those nearest the target. */
 function selectWorkingSet({ target, ranking }, paints) {
-  const groupRanking = ranking.filter(
-    entry => entry.paints[0].solvent === paints[0].solvent,
-  );
+  const groupRanking = filterRankingBySolvent(ranking, paints[0].solvent);
   const candidates = new Set([
     ...getTopEntries(groupRanking).flatMap(entry => entry.paints),
     ...findNearestPaints(target, paints, WORKING_SET_SIZE),
