@@ -1,18 +1,19 @@
 import { useEffect } from 'react';
+import { runIndexingTask } from '../utils/catalog/runIndexingTask';
 import { useServices } from './useServices';
 
-/** Builds the catalog's indexes after the first render, one slice per task, so touches are never blocked. */
+/** Builds the catalog's indexes after the first render, in short tasks that leave time for touches. */
 export function useCatalogIndexing() {
   const { catalog } = useServices();
 
   useEffect(() => {
     let timeoutId;
-    function buildNextSlice() {
-      if (!catalog.buildIndexes()) {
-        timeoutId = setTimeout(buildNextSlice);
+    function runNextTask() {
+      if (!runIndexingTask(catalog)) {
+        timeoutId = setTimeout(runNextTask);
       }
     }
-    timeoutId = setTimeout(buildNextSlice);
+    timeoutId = setTimeout(runNextTask);
     return () => clearTimeout(timeoutId);
   }, [catalog]);
 }

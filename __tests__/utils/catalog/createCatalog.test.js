@@ -26,6 +26,25 @@ test('returns undefined for an unknown id or an invalid barcode', () => {
   expect(catalog.findPaintByBarcode('45035488')).toBeUndefined();
 });
 
+test('resolves the paints of a mix without building an index', () => {
+  const catalog = createCatalog(paints);
+
+  expect(catalog.getPaint(XF1_ID).code).toBe('XF-1');
+  expect(Object.values(catalog.indexes).some(index => index.isBuilt())).toBe(
+    false,
+  );
+});
+
+test('builds the id index when many paints are resolved', () => {
+  const catalog = createCatalog(paints);
+  const expectedPaints = paints.slice(-100);
+
+  expect(expectedPaints.map(({ id }) => catalog.getPaint(id))).toEqual(
+    expectedPaints,
+  );
+  expect(catalog.indexes.id.isBuilt()).toBe(true);
+});
+
 test('answers the same at any stage of building its indexes', () => {
   const builtCatalog = createCatalog(paints);
   let sliceCount = 1;

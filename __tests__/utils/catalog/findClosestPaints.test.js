@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import paints from '../../../assets/catalog.json';
 import {
-  addChroma,
+  addChromaAndHue,
   calculateSquaredChromaticBound,
   calculateSquaredLightnessBound,
 } from '../../../src/utils/catalog/closest/deltaELowerBound';
@@ -45,8 +45,8 @@ const isSolid = paint => getPaintAppearance(paint) === 'solid';
 test('the lower bound never exceeds CIEDE2000', () => {
   fc.assert(
     fc.property(hexArbitrary, hexArbitrary, (hexA, hexB) => {
-      const colorA = addChroma(convertHexToLab(hexA));
-      const colorB = addChroma(convertHexToLab(hexB));
+      const colorA = addChromaAndHue(convertHexToLab(hexA));
+      const colorB = addChromaAndHue(convertHexToLab(hexB));
       const bound =
         calculateSquaredLightnessBound(colorA.l, colorB.l) +
         calculateSquaredChromaticBound(colorA, colorB);

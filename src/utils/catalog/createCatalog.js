@@ -6,7 +6,9 @@ import { buildListingOrder } from './lookup/buildListingOrder';
 import { buildLookupIndex } from './lookup/buildLookupIndex';
 import { lookUpPaints } from './lookup/lookUpPaints';
 
-const KEY_SLICE_LENGTH = 1500;
+const KEY_SLICE_LENGTH = 1000;
+// Enough for the first screen. Building the id index costs about as much as this many scans.
+const MAX_ID_SCAN_COUNT = 12;
 
 function* buildKeyIndex(paints, listKeys) {
   const paintsByKey = new Map();
@@ -18,8 +20,8 @@ function* buildKeyIndex(paints, listKeys) {
 
 /**
  * Creates the read-only catalog. Each query builds the index that it needs on first use.
- * To do that ahead of time, call `buildIndexes` until it returns true: each call does
- * less than a frame of work. `getPaint` and `findPaintByBarcode` return undefined for no match.
+ * To do that ahead of time, call `buildIndexes` until it returns true: each call runs
+ * one short slice. `getPaint` and `findPaintByBarcode` return undefined for no match.
  */
 export function createCatalog(paints) {
   const orderIndex = createLazyIndex(buildListingOrder(paints));
@@ -30,11 +32,20 @@ export function createCatalog(paints) {
     lookup: createLazyIndex(buildLookupIndex(orderIndex)),
     barcode: createLazyIndex(buildKeyIndex(paints, paint => paint.barcodes)),
   };
+  let idScanCount = 0;
+
+  function getPaint(id) {
+    if (indexes.id.isBuilt() || idScanCount === MAX_ID_SCAN_COUNT) {
+      return indexes.id.getIndex().get(id);
+    }
+    idScanCount += 1;
+    return paints.find(paint => paint.id === id);
+  }
 
   return {
     paints,
     indexes,
-    getPaint: id => indexes.id.getIndex().get(id),
+    getPaint,
     findPaintByBarcode: barcode =>
       indexes.barcode.getIndex().get(normalizeBarcode(barcode)),
     searchPaints: (query, options) => lookUpPaints([indexes], query, options),

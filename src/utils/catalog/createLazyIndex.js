@@ -20,7 +20,7 @@ export function createLazyIndex(builder) {
     return step.value;
   }
 
-  return { buildSlice, getIndex };
+  return { buildSlice, getIndex, isBuilt: () => step.done };
 }
 
 /** Calls visitItem(item, index) for all items, and yields after each sliceLength of them. */

@@ -10,8 +10,9 @@ import {
 export function listFilterOptions(paints) {
   const ranges = listRanges(paints);
   const keepUsedValues = (values, fieldName) => {
-    const usedValues = new Set(paints.map(paint => paint[fieldName]));
-    return values.filter(value => usedValues.has(value));
+    // On Hermes, a few array scans are much faster than building a Set of every paint's value.
+    const usedValues = paints.map(paint => paint[fieldName]);
+    return values.filter(value => usedValues.includes(value));
   };
   return {
     makers: Array.from(new Set(ranges.map(({ maker }) => maker))),

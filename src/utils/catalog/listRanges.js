@@ -14,9 +14,17 @@ function describeRange(paints) {
  */
 export function listRanges(paints) {
   const paintsByRangeKey = new Map();
-  paints.forEach(paint =>
-    appendToGroup(paintsByRangeKey, getRangeKey(paint), paint),
-  );
+  let group = [];
+  paints.forEach(paint => {
+    // The paints of a range are mostly adjacent, so few of them need a key.
+    if (paint.range === group[0]?.range && paint.maker === group[0].maker) {
+      group.push(paint);
+    } else {
+      const rangeKey = getRangeKey(paint);
+      appendToGroup(paintsByRangeKey, rangeKey, paint);
+      group = paintsByRangeKey.get(rangeKey);
+    }
+  });
   return Array.from(paintsByRangeKey.values(), describeRange).sort(
     (rangeA, rangeB) =>
       compareMakers(rangeA.maker, rangeB.maker) ||

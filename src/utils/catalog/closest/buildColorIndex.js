@@ -1,7 +1,7 @@
 import { convertHexToLab } from '../../color/lab';
 import { visitInSlices } from '../createLazyIndex';
 import { getPaintAppearance } from '../getPaintAppearance';
-import { addChroma } from './deltaELowerBound';
+import { addChromaAndHue } from './deltaELowerBound';
 
 const SLICE_LENGTH = 400;
 const BUCKET_COUNT = 101;
@@ -21,7 +21,7 @@ export function* buildColorIndex(paints) {
       const emptyBuckets = Array.from({ length: BUCKET_COUNT }, () => []);
       bucketsByAppearance.set(appearance, emptyBuckets);
     }
-    const color = addChroma(convertHexToLab(paint.hex));
+    const color = addChromaAndHue(convertHexToLab(paint.hex));
     const buckets = bucketsByAppearance.get(appearance);
     buckets[Math.round(color.l)].push({ paint, color });
   });

@@ -1,7 +1,7 @@
 import { calculateDeltaE } from '../../color/deltaE';
 import { convertHexToLab } from '../../color/lab';
 import {
-  addChroma,
+  addChromaAndHue,
   calculateSquaredChromaticBound,
   calculateSquaredLightnessBound,
 } from './deltaELowerBound';
@@ -33,7 +33,7 @@ export function findClosestPaints(
   resultCount,
   { appearance = 'solid', filter = () => true } = {},
 ) {
-  const target = addChroma(convertHexToLab(hex));
+  const target = addChromaAndHue(convertHexToLab(hex));
   const matches = [];
   let squaredLimit = Infinity;
 

@@ -47,22 +47,28 @@ export function lookUpPaints(
   if (words.length === 0 && query.trim() !== '') {
     return [];
   }
-  const allFilters = { ...EMPTY_FILTERS, ...filters };
-  const isFiltered = countActiveFilters(allFilters) > 0;
+  // The rank needs ownership anyway, so the loop applies isOwnedOnly itself.
+  const { isOwnedOnly, ...listFilters } = { ...EMPTY_FILTERS, ...filters };
+  const isFiltered = countActiveFilters(listFilters) > 0;
   // Ranks are small integers, so a bucket sort replaces a much slower comparison sort.
   const paintsByRank = [];
   indexSets.forEach(indexes => {
     const ranks = rankPaints(indexes, words);
     const paints = indexes.order.getIndex();
-    for (let index = 0; index < paints.length; index += 1) {
+    const paintCount = paints.length;
+    for (let index = 0; index < paintCount; index += 1) {
       const rank = ranks[index];
       const paint = paints[index];
       if (
         rank >= SCORE_WEIGHT &&
-        (!isFiltered || matchesFilters(paint, allFilters, ownedPaintIds))
+        (!isFiltered || matchesFilters(paint, listFilters))
       ) {
-        const ownedBonus = ownedPaintIds.has(paint.id) ? OWNED_WEIGHT : 0;
-        (paintsByRank[rank + ownedBonus] ??= []).push(paint);
+        const isOwned = ownedPaintIds.has(paint.id);
+        if (isOwned || !isOwnedOnly) {
+          (paintsByRank[isOwned ? rank + OWNED_WEIGHT : rank] ??= []).push(
+            paint,
+          );
+        }
       }
     }
   });

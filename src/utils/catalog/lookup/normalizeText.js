@@ -4,7 +4,7 @@ const SMALL_VOWEL = /[ぁぃぅぇぉ]/g;
 const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'’]/g;
 const DASH_AFTER_KANA = /([\u3041-\u309a])[-\u2010-\u2015\u2212](?![a-z\d])/g;
 const LONG_VOWEL_MARK_WITHOUT_KANA = /(^|[^\u3041-\u309a])ー+/g;
-const NON_ASCII = /[\u0080-\uffff]/;
+const NEEDS_FOLDING = /[\u0080-\uffff']|gray/i;
 // Decomposed forms of ぐれい and ぐれー.
 const JAPANESE_GRAY = /く\u3099れい/g;
 const JAPANESE_GREY = 'く\u3099れー';
@@ -20,7 +20,7 @@ function enlargeVowel(smallVowel) {
 }
 
 // Decomposition also lets a Hangul syllable match while it is still being composed.
-function foldNonAsciiText(text) {
+function foldText(text) {
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -29,7 +29,9 @@ function foldNonAsciiText(text) {
     .replace(DASH_AFTER_KANA, '$1ー')
     .replace(LONG_VOWEL_MARK_WITHOUT_KANA, '$1-')
     .replace(JAPANESE_GRAY, JAPANESE_GREY)
-    .replace(/ß/g, 'ss');
+    .replace(/ß/g, 'ss')
+    .replace(ACCENTS_AND_APOSTROPHES, '')
+    .replace(/gray/g, 'grey');
 }
 
 /**
@@ -37,10 +39,5 @@ function foldNonAsciiText(text) {
  * ー stays a long vowel mark after kana, and becomes a hyphen elsewhere.
  */
 export function normalizeText(text) {
-  const foldedText = NON_ASCII.test(text)
-    ? foldNonAsciiText(text)
-    : text.toLowerCase();
-  return foldedText
-    .replace(ACCENTS_AND_APOSTROPHES, '')
-    .replace(/gray/g, 'grey');
+  return NEEDS_FOLDING.test(text) ? foldText(text) : text.toLowerCase();
 }

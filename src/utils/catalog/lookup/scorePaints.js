@@ -12,14 +12,19 @@ const PHRASE_SCORE_FACTOR = 2;
 
 /** Raises scores[paintIndex] to at least score for each paint in postingLists. */
 export function raiseScores(scores, postingLists, score) {
-  postingLists.forEach(postingList => {
+  for (
+    let listIndex = postingLists.length - 1;
+    listIndex >= 0;
+    listIndex -= 1
+  ) {
+    const postingList = postingLists[listIndex];
     for (let index = postingList.length - 1; index >= 0; index -= 1) {
       const paintIndex = postingList[index];
       if (scores[paintIndex] < score) {
         scores[paintIndex] = score;
       }
     }
-  });
+  }
 }
 
 /** Lists the joined runs of two or more adjacent words that include words[wordIndex]. */
