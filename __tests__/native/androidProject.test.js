@@ -80,6 +80,12 @@ test("declares the app's languages", () => {
   );
 });
 
+test('keeps a payment sheet open when the launcher icon resumes the app', () => {
+  const [activity] = manifest.application[0].activity;
+
+  expect(activity['android:launchMode']).toBe('singleTop');
+});
+
 test('starts the component named in app.json', () => {
   expect(activityText).toContain(
     `getMainComponentName(): String = "${appJson.name}"`,
