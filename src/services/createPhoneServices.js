@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { getVersion } from 'react-native-device-info';
-import LinearGradient from 'react-native-linear-gradient';
+import { createAppearanceService } from './createAppearanceService';
 import { createBillingService, STORE_URL } from './createBillingService';
 import { createCameraService } from './createCameraService';
 import { createFileService } from './createFileService';
@@ -9,6 +9,7 @@ import { createImageService } from './createImageService';
 import { createLocaleService } from './createLocaleService';
 import { createSearchWorkerService } from './createSearchWorkerService';
 import { createStorageService } from './createStorageService';
+import { GradientView } from './GradientView';
 import { loadBundledData } from './loadBundledData';
 
 // Changing this name would orphan every user's data.
@@ -17,11 +18,12 @@ const DATABASE_NAME = 'tintbench';
 export function createPhoneServices() {
   return {
     ...loadBundledData(),
+    appearance: createAppearanceService(),
     appInfo: { version: getVersion() },
     billing: createBillingService({ storeUrl: STORE_URL }),
     camera: createCameraService(),
     files: createFileService(),
-    GradientView: LinearGradient,
+    GradientView,
     haptics: createHapticsService(),
     images: createImageService(),
     locale: createLocaleService(),
