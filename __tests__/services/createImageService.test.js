@@ -70,6 +70,25 @@ describe.each([
   );
 });
 
+test('reads the orientation of a JPEG that is longer than the header read', async () => {
+  mockPickedFile({
+    orientation: 6,
+    encodeFile(raster, orientation) {
+      const file = encodeJpeg(raster, orientation);
+      const scanPadding = Buffer.alloc(1_000_000, 0x55);
+      return Buffer.concat([
+        file.subarray(0, -2),
+        scanPadding,
+        file.subarray(-2),
+      ]);
+    },
+  });
+
+  const { image } = await images.pickImage();
+
+  expect(sampleQuadrants(image)).toEqual(QUADRANT_HEXES);
+});
+
 test('loads a format that has no EXIF', async () => {
   mockPickedFile({ encodeFile: () => Buffer.from('GIF89a') });
 
