@@ -1,12 +1,4 @@
-function chooseFile() {
-  return new Promise(resolve => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.addEventListener('change', () => resolve(input.files[0]));
-    input.addEventListener('cancel', () => resolve(null));
-    input.click();
-  });
-}
+import { chooseBrowserFile } from './chooseBrowserFile';
 
 /**
  * Downloads what the phone would share, and opens files with the browser's chooser.
@@ -29,7 +21,7 @@ export function createBrowserFileService({ failures = new Set() } = {}) {
     shareFile: downloadFile,
     shareText: text => downloadFile({ fileName: 'tintbench.txt', text }),
     async pickTextFile({ maxByteCount }) {
-      const file = await chooseFile();
+      const file = await chooseBrowserFile();
       if (!file) {
         return { status: 'cancelled' };
       }

@@ -1,5 +1,5 @@
 /**
- * An in-memory stand-in with the methods of AsyncStorage 3.
+ * An in-memory stand-in for the methods of AsyncStorage 3 that the app and its tests use.
  * @param entries The initial text by key.
  * @param failures A Set, read on every call, that may hold 'readError' and 'writeError'.
  */
@@ -33,12 +33,5 @@ export function createMemoryKeyValueStore({
         valuesByKey.set(key, value),
       );
     }),
-    removeItem: withFailure('writeError', key => {
-      valuesByKey.delete(key);
-    }),
-    removeMany: withFailure('writeError', keys => {
-      keys.forEach(key => valuesByKey.delete(key));
-    }),
-    clear: withFailure('writeError', () => valuesByKey.clear()),
   };
 }

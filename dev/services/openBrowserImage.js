@@ -1,16 +1,6 @@
 import { createPixelReader } from '../../src/utils/sampler/createPixelReader';
 import { limitImageSize } from '../../src/utils/sampler/imageSize';
-
-function chooseImageFile() {
-  return new Promise(resolve => {
-    const input = document.createElement('input');
-    input.type = 'file';
-    input.accept = 'image/*';
-    input.addEventListener('change', () => resolve(input.files[0]));
-    input.addEventListener('cancel', () => resolve(undefined));
-    input.click();
-  });
-}
+import { chooseBrowserFile } from './chooseBrowserFile';
 
 /** A canvas returns straight alpha, while the phones' decoders premultiply it. */
 function premultiplyAlpha(rgbaBytes) {
@@ -43,7 +33,7 @@ async function decodeImageFile(file) {
 
 /** Opens the browser's file chooser and resolves to a pickImage result. */
 export async function openBrowserImage() {
-  const file = await chooseImageFile();
+  const file = await chooseBrowserFile('image/*');
   if (!file) {
     return { status: 'cancelled' };
   }
