@@ -60,6 +60,20 @@ test('finds the minimum that CIEDE2000 has among the greys for a vivid purple', 
   );
 });
 
+test('finds three distant paints among many nearer ones at the edge of the gamut', () => {
+  const distantPaints = createPool({
+    yellow: '#FFF212',
+    green: '#00A54F',
+    cream: '#F0F0D8',
+  });
+  const paints = [...samplePool(250, SEED), ...distantPaints];
+  const targetHex = mixPoolPaints(paints, { yellow: 36, green: 13, cream: 51 });
+
+  const { recipes } = searchRecipes({ targetHex, paints, maxPaintCount: 3 });
+
+  expect(recipes[0].deltaE).toBeLessThanOrEqual(0.2);
+});
+
 test.each([0, 1, 2, 3, 4])(
   'finds the owned pair at index %d among 2,233 paints',
   index => {

@@ -49,6 +49,13 @@ test('returns the best recipes so far when cancelled', () => {
   expect(countPaints(result)).toEqual([2, 2, 2, 2, 2]);
 });
 
+test('returns recipes even if the timeout has passed at the start', () => {
+  const result = searchRecipes({ ...REQUEST, timeoutMs: 0 });
+
+  expect(result.isComplete).toBe(false);
+  expect(result.recipes).toHaveLength(5);
+});
+
 test('reports progress that rises to 1', () => {
   const values = [];
 

@@ -7,6 +7,14 @@ import { countMissingPaints } from './paintGroups';
 
 const RECIPE_COUNT = 5;
 
+/**
+ * A ranking holds every recipe found, best first. While it has fewer than five,
+ * the search looks for recipes up to deltaELimit.
+ */
+export function createRanking() {
+  return { entries: [], deltaELimit: Infinity };
+}
+
 /** Compares anything with deltaE, paintCount, missingCount and meanComponentDeltaE. */
 function compareRanks(rankA, rankB) {
   return (
@@ -34,71 +42,50 @@ function createEntry({ paints, percents, deltaE }) {
   };
 }
 
-/** Whether `entry` does as well as `other` with the same paints or some of them. */
-function supersedes(entry, other) {
+/** Whether `other` does as well as `mix` with the same paints or some of them. */
+function isSupersededBy(mix, other) {
   return (
-    entry.deltaE <= other.deltaE &&
-    entry.paints.every(paint => other.paints.includes(paint))
+    other.deltaE <= mix.deltaE &&
+    other.paints.every(paint => mix.paints.includes(paint))
   );
 }
 
-/** Inserts a mix into the sorted array `ranking`, unless it is redundant. */
+/** Adds a mix {paints, percents, deltaE} unless it is redundant, and evicts those that it makes redundant. */
 export function addToRanking(ranking, mix) {
-  if (ranking.some(other => supersedes(other, mix))) {
+  if (ranking.entries.some(other => isSupersededBy(mix, other))) {
     return;
   }
   const entry = createEntry(mix);
-  let insertionIndex = ranking.length;
-  for (let index = ranking.length - 1; index >= 0; index--) {
-    if (compareRanks(entry, ranking[index]) > 0) {
-      break;
-    }
-    if (supersedes(entry, ranking[index])) {
-      ranking.splice(index, 1);
-    }
-    insertionIndex = index;
-  }
-  ranking.splice(insertionIndex, 0, entry);
+  const entries = ranking.entries.filter(other => !isSupersededBy(other, mix));
+  const index = entries.findIndex(other => compareRanks(entry, other) < 0);
+  entries.splice(index === -1 ? entries.length : index, 0, entry);
+  ranking.entries = entries;
+}
+
+export function isRankingFull({ entries }) {
+  return entries.length >= RECIPE_COUNT;
 }
 
 /** Returns the highest deltaE that can still be among the results. */
-export function getMaxDeltaE(ranking) {
-  return ranking.length < RECIPE_COUNT
-    ? Infinity
-    : ranking[RECIPE_COUNT - 1].deltaE;
+export function getMaxDeltaE({ entries, deltaELimit }) {
+  return entries[RECIPE_COUNT - 1]?.deltaE ?? deltaELimit;
 }
 
 /** Whether a recipe of this rank would be among the results. */
-export function canEnterRanking(ranking, rank) {
-  return (
-    ranking.length < RECIPE_COUNT ||
-    compareRanks(rank, ranking[RECIPE_COUNT - 1]) < 0
-  );
+export function canEnterRanking({ entries, deltaELimit }, rank) {
+  return entries.length < RECIPE_COUNT
+    ? rank.deltaE <= deltaELimit
+    : compareRanks(rank, entries[RECIPE_COUNT - 1]) < 0;
 }
 
-export function getTopEntries(ranking) {
-  return ranking.slice(0, RECIPE_COUNT);
+export function getTopEntries({ entries }) {
+  return entries.slice(0, RECIPE_COUNT);
 }
 
-export function filterRankingBySolvent(ranking, solvent) {
-  return ranking.filter(entry => entry.paints[0].solvent === solvent);
-}
-
-export function formatRecipe({
-  paints,
-  percents,
-  hex,
-  deltaE,
-  meanComponentDeltaE,
-}) {
-  const components = paints
-    .map((paint, index) => ({ catalogId: paint.id, percent: percents[index] }))
-    .sort((componentA, componentB) => componentB.percent - componentA.percent);
-  return {
-    components,
-    hex,
-    deltaE,
-    solvent: paints[0].solvent,
-    meanComponentDeltaE,
-  };
+/** Returns the paints of each of the best recipeCount recipes that use `solvent`. */
+export function getTopPaintSets({ entries }, solvent, recipeCount) {
+  return entries
+    .filter(entry => entry.paints[0].solvent === solvent)
+    .slice(0, recipeCount)
+    .map(entry => entry.paints);
 }

@@ -10,7 +10,10 @@ export function shouldStop(search) {
   return search.isStopped;
 }
 
-/** Reports progress. The passes are preparation, one per paint count, and the distant search. */
-export function reportPass({ maxPaintCount, onProgress }, completedPassCount) {
-  onProgress(completedPassCount / (maxPaintCount + 1));
+/** Reports that a pass has ended. Most searches skip the later passes. */
+export function completePass(search) {
+  // Preparation, an exact and a general pass per paint count, and the distant search.
+  const passCount = 2 * (search.maxPaintCount - 1) + 2;
+  search.completedPassCount++;
+  search.onProgress(search.completedPassCount / passCount);
 }

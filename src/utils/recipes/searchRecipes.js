@@ -5,8 +5,8 @@ import { createPaintGroups } from './paintGroups';
 import { removeRedundantRecipes } from './passes/removeRedundantRecipes';
 import { searchDistant } from './passes/searchDistant';
 import { searchRegions } from './passes/searchRegions';
-import { formatRecipe, getMaxDeltaE, getTopEntries } from './ranking';
-import { reportPass, SEARCH_TIMEOUT_MS, shouldStop } from './searchControl';
+import { createRanking, getMaxDeltaE, getTopEntries } from './ranking';
+import { SEARCH_TIMEOUT_MS, shouldStop } from './searchControl';
 
 // Beyond this deltaE, linear models can miss the best recipes.
 const MAX_LINEAR_DELTA_E = 8;
@@ -26,11 +26,25 @@ function createSearch(request) {
   return {
     target: createTarget(request.targetHex),
     maxPaintCount: request.maxPaintCount,
-    ranking: [],
+    ranking: createRanking(),
     deadline: Date.now() + (request.timeoutMs ?? SEARCH_TIMEOUT_MS),
     isCancelled: request.isCancelled ?? (() => false),
     onProgress: request.onProgress ?? (() => {}),
+    completedPassCount: 0,
     isStopped: false,
+  };
+}
+
+function formatRecipe({ paints, percents, hex, deltaE, meanComponentDeltaE }) {
+  const components = paints
+    .map((paint, index) => ({ catalogId: paint.id, percent: percents[index] }))
+    .sort((componentA, componentB) => componentB.percent - componentA.percent);
+  return {
+    components,
+    hex,
+    deltaE,
+    solvent: paints[0].solvent,
+    meanComponentDeltaE,
   };
 }
 
@@ -59,7 +73,6 @@ export function searchRecipes(request) {
     getMaxDeltaE(search.ranking) > MAX_LINEAR_DELTA_E &&
     !shouldStop(search)
   ) {
-    reportPass(search, search.maxPaintCount);
     searchDistant(search, groups);
   }
   removeRedundantRecipes(search);

@@ -19,13 +19,18 @@ const CORRECTION_FACTOR = 2;
  * `compact` for those whose paints are nearest it. The first parentCount of each
  * are extended at the next level. Beyond squaredRadius, a mix can enter neither.
  */
-export function createBeams({ model, points }, paintCount, parentCount) {
+export function createBeams(
+  { model, points },
+  paintCount,
+  parentCount,
+  radius,
+) {
   return Array.from({ length: paintCount + 1 }, () => ({
     nearest: createShortlist(Math.max(parentCount, MIN_EVALUATION_COUNT)),
     compact: createShortlist(parentCount),
     exactRadius: EXACT_MATCH_FRACTION * model.maxRoundingError,
     minMeanDistance: points[0].distance,
-    squaredRadius: Infinity,
+    squaredRadius: radius * radius,
     setKeys: new Set(),
   }));
 }
@@ -55,7 +60,8 @@ export function addToBeam(beam, parentPoints, point, weights, squaredDistance) {
   addToShortlist(compact, candidate, compactCost);
   const compactRadius =
     (compact.maxCost - beam.minMeanDistance) / CORRECTION_FACTOR;
-  beam.squaredRadius = Math.max(nearest.maxCost, compactRadius) ** 2;
+  const radius = Math.max(nearest.maxCost, compactRadius);
+  beam.squaredRadius = Math.min(beam.squaredRadius, radius * radius);
 }
 
 /** Returns the distinct candidates that the next level extends. */

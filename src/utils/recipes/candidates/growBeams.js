@@ -3,6 +3,7 @@
 import { factorizeSimplex, solveAffineWeights } from '../geometry/simplex';
 import { calculateDotProduct, ORIGIN } from '../geometry/vector';
 import { getRegionPoints } from '../model/regions';
+import { getSearchRadius } from '../model/searchRadius';
 import { countMissingPaints, getPointPaints } from '../paintGroups';
 import { shouldStop } from '../searchControl';
 import { addToBeam, createBeams } from './beam';
@@ -59,8 +60,11 @@ function extendCandidate(parent, points, beams) {
 /** Extends each parent {points, weights} by each paint of the region, to paintCount paints. */
 export function growBeams(search, region, parents, paintCount, width) {
   const points = getRegionPoints(region);
-  const hasNextLevel = paintCount < search.maxPaintCount;
-  const beams = createBeams(region, paintCount, hasNextLevel ? width : 0);
+  // A parent may be far from the target; a final candidate may not.
+  const beams =
+    width > 0 && paintCount < search.maxPaintCount
+      ? createBeams(region, paintCount, width, Infinity)
+      : createBeams(region, paintCount, 0, getSearchRadius(search, region));
   for (const parent of parents) {
     if (!shouldStop(search)) {
       extendCandidate(parent, points, beams);

@@ -5,7 +5,7 @@ import { listRatios, visitCombinations } from '../combinatorics';
 import { selectBestRatio } from '../percents/climbPercents';
 import { addToRanking, getTopEntries } from '../ranking';
 
-// Below this deltaE, the linear model has already found the best ratio of each subset.
+// Below these values, a linear model has already found the best ratio of each subset of that size.
 const MIN_UNCERTAIN_DELTA_E_BY_SIZE = { 2: 0.1, 3: 3 };
 
 /** Tries every whole percent of 2 or 3 paints, and ranks the best. */
@@ -17,12 +17,10 @@ export function rankBestRatio({ target, ranking }, paints) {
 
 /** Ranking a subset evicts any superset that does no better. */
 function rankSubsets(search, { paints, deltaE }) {
-  for (
-    let size = 2;
-    size < paints.length && deltaE >= MIN_UNCERTAIN_DELTA_E_BY_SIZE[size];
-    size++
-  ) {
-    visitCombinations(paints, size, subset => rankBestRatio(search, subset));
+  for (let size = 2; size < paints.length; size++) {
+    if (deltaE >= MIN_UNCERTAIN_DELTA_E_BY_SIZE[size]) {
+      visitCombinations(paints, size, subset => rankBestRatio(search, subset));
+    }
   }
 }
 

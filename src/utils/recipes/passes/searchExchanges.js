@@ -11,7 +11,7 @@ import { ORIGIN } from '../geometry/vector';
 import { projectPaints } from '../model/linearModel';
 import { getRegionPoints } from '../model/regions';
 import { createSetKey, getPointPaints } from '../paintGroups';
-import { filterRankingBySolvent, getMaxDeltaE } from '../ranking';
+import { getMaxDeltaE, getTopPaintSets, isRankingFull } from '../ranking';
 
 const EXCHANGED_RECIPE_COUNT = 3;
 const MAX_ROUND_COUNT = 4;
@@ -25,9 +25,11 @@ function createParent(region, paints) {
 
 /** Returns the subsets of the best recipes and of the region's face that are not in visitedKeys. */
 function selectNewParents({ ranking }, region, subsetSize, visitedKeys) {
-  const paintSets = filterRankingBySolvent(ranking, region.paints[0].solvent)
-    .slice(0, EXCHANGED_RECIPE_COUNT)
-    .map(entry => entry.paints);
+  const paintSets = getTopPaintSets(
+    ranking,
+    region.paints[0].solvent,
+    EXCHANGED_RECIPE_COUNT,
+  );
   const parents = [];
   for (const paints of [...paintSets, getPointPaints(region.face.points)]) {
     visitCombinations(paints, subsetSize, subset => {
@@ -46,6 +48,9 @@ function selectNewParents({ ranking }, region, subsetSize, visitedKeys) {
  * distant paints that a beam misses because none of their subsets is close.
  */
 export function searchExchanges(search, region, paintCount) {
+  if (isRankingFull(search.ranking) && getMaxDeltaE(search.ranking) === 0) {
+    return;
+  }
   const visitedKeys = new Set();
   for (let round = 0; round < MAX_ROUND_COUNT; round++) {
     const parents = selectNewParents(
@@ -54,7 +59,7 @@ export function searchExchanges(search, region, paintCount) {
       paintCount - 1,
       visitedKeys,
     );
-    if (parents.length === 0 || getMaxDeltaE(search.ranking) === 0) {
+    if (parents.length === 0) {
       return;
     }
     evaluateBeams(
@@ -71,7 +76,7 @@ export function searchExchanges(search, region, paintCount) {
  * between two whole percents.
  */
 export function searchAdditions(search, regions) {
-  const [best] = search.ranking;
+  const [best] = search.ranking.entries;
   if (best?.paintCount !== 2 || best.deltaE === 0) {
     return;
   }

@@ -22,8 +22,8 @@ const MIN_DELTA_E_PER_DISTANCE = 0.7;
 function collectPairs(anchor, cells, radius, beams) {
   const { x, y, z, distance } = anchor;
   const squaredDistance = distance * distance;
-  const squaredRadius = radius * radius;
-  const maxProjection = (2 * squaredRadius) / distance - distance;
+
+  const maxProjection = (2 * radius * radius) / distance - distance;
   for (const cell of cells) {
     for (const point of cell) {
       const dotProduct = x * point.x + y * point.y + z * point.z;
@@ -37,7 +37,7 @@ function collectPairs(anchor, cells, radius, beams) {
       const remainder =
         squaredDistance + weight * (weight * squaredLength - 2 * gain);
       const beam = beams[anchor.paint.missingCount + point.paint.missingCount];
-      if (remainder <= squaredRadius && remainder < beam.squaredRadius) {
+      if (remainder < beam.squaredRadius) {
         addToBeam(beam, [anchor], point, [1 - weight, weight], remainder);
       }
     }
@@ -64,20 +64,20 @@ export function searchPairs(search, region) {
   const grid = createDirectionGrid(points);
   const hasOwnedPaint = points.some(point => point.paint.missingCount === 0);
   let index = 0;
-  while (
-    index < points.length &&
-    canAnchorRank(search, points[index], hasOwnedPaint ? 0 : 2) &&
-    !shouldStop(search)
-  ) {
+  do {
     const batchSize = Math.min(index * BATCH_GROWTH_FACTOR + 1, MAX_BATCH_SIZE);
     const endIndex = Math.min(index + batchSize, points.length);
     const radius = getSearchRadius(search, region);
-    const beams = createBeams(region, 2, 0);
+    const beams = createBeams(region, 2, 0, radius);
     for (; index < endIndex; index++) {
       removeNearestPoint(grid, index);
       const cells = findOppositeCells(grid, points[index], radius);
       collectPairs(points[index], cells, radius, beams);
     }
     evaluateBeams(search, region, beams);
-  }
+  } while (
+    index < points.length &&
+    canAnchorRank(search, points[index], hasOwnedPaint ? 0 : 2) &&
+    !shouldStop(search)
+  );
 }

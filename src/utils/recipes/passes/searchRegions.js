@@ -5,8 +5,8 @@ import { createLinearModelAt } from '../model/linearModel';
 import { findRegions } from '../model/regions';
 import { getSearchRadius } from '../model/searchRadius';
 import { getPointPaints } from '../paintGroups';
-import { canEnterRanking } from '../ranking';
-import { reportPass, shouldStop } from '../searchControl';
+import { canEnterRanking, isRankingFull } from '../ranking';
+import { completePass, shouldStop } from '../searchControl';
 import { searchBeam } from './searchBeam';
 import { searchAdditions, searchExchanges } from './searchExchanges';
 import { searchPairs } from './searchPairs';
@@ -21,7 +21,9 @@ function canImproveRanking(search, region, paintCount) {
   return (
     paintCount <= region.paints.length &&
     region.deltaE <= getSearchRadius(search, region) &&
-    canEnterRanking(search.ranking, bestRank)
+    canEnterRanking(search.ranking, bestRank) &&
+    // Even a stopped search ranks a first batch of pairs, so that it has results.
+    (paintCount === 2 || !shouldStop(search))
   );
 }
 
@@ -41,23 +43,34 @@ function searchRegion(search, region, paintCount) {
   }
 }
 
-/** Ranks the recipes around each local minimum of each group, fewest paints first. */
+/** Searches each region for recipes up to deltaELimit, fewest paints first. */
+function searchUpTo(search, regions, deltaELimit) {
+  search.ranking.deltaELimit = deltaELimit;
+  for (const region of regions) {
+    region.deltaEBySetKey.clear();
+  }
+  for (let paintCount = 2; paintCount <= search.maxPaintCount; paintCount++) {
+    for (const region of regions) {
+      if (canImproveRanking(search, region, paintCount)) {
+        searchRegion(search, region, paintCount);
+      }
+    }
+    completePass(search);
+  }
+}
+
+/** Ranks the recipes around each local minimum of each group. */
 export function searchRegions(search, groups) {
-  const { target, maxPaintCount } = search;
+  const { target, ranking, maxPaintCount } = search;
   const targetModel = createLinearModelAt(target, target.logColor);
   const regions = groups
     .flatMap(paints => findRegions(target, paints, targetModel))
     .sort((regionA, regionB) => regionA.deltaE - regionB.deltaE);
-  for (let paintCount = 2; paintCount <= maxPaintCount; paintCount++) {
-    reportPass(search, paintCount - 1);
-    for (const region of regions) {
-      if (
-        canImproveRanking(search, region, paintCount) &&
-        !shouldStop(search)
-      ) {
-        searchRegion(search, region, paintCount);
-      }
-    }
+  completePass(search);
+  // Most pools hold five exact matches, which a small radius finds much faster.
+  searchUpTo(search, regions, 0);
+  if (!isRankingFull(ranking)) {
+    searchUpTo(search, regions, Infinity);
   }
   if (maxPaintCount > 2 && !search.isStopped) {
     searchAdditions(search, regions);
