@@ -1,0 +1,39 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { advanceTime } from '../../support/renderApp';
+import { listRowCodes, renderInventory } from '../../support/renderInventory';
+
+async function renderProfiledInventory() {
+  const onRender = jest.fn();
+  const wrapper = ({ children }) => (
+    <Profiler id="app" onRender={onRender}>
+      {children}
+    </Profiler>
+  );
+  const app = await renderInventory({ C1: 1, C2: 1, XF1: 1 }, { wrapper });
+
+  async function countKeystrokeCommits(query) {
+    await advanceTime(1000);
+    onRender.mockClear();
+    fireEvent.changeText(screen.getByLabelText('Code or name'), query);
+    await advanceTime(1000);
+    return onRender.mock.calls.length;
+  }
+
+  return { ...app, countKeystrokeCommits };
+}
+
+test("a keystroke in My Paints takes at most three commits: the field, the deferred rows and FlashList's layout", async () => {
+  const { countKeystrokeCommits } = await renderProfiledInventory();
+
+  expect(await countKeystrokeCommits('x')).toBeLessThanOrEqual(3);
+  expect(listRowCodes()).toEqual(['XF-1']);
+});
+
+test("a keystroke in the picker takes at most four commits: the field and the deferred rows, each with FlashList's layout", async () => {
+  const { countKeystrokeCommits, press } = await renderProfiledInventory();
+  await press('Add paints');
+
+  expect(await countKeystrokeCommits('x')).toBeLessThanOrEqual(4);
+  expect(screen.getAllByRole('checkbox', { name: /^XF-1 / })).not.toEqual([]);
+});
