@@ -3,6 +3,7 @@
 import { createTarget } from './model/target';
 import { createPaintGroups } from './paintGroups';
 import { removeRedundantRecipes } from './passes/removeRedundantRecipes';
+import { searchAllRatios } from './passes/searchAllRatios';
 import { searchDistant } from './passes/searchDistant';
 import { searchRegions } from './passes/searchRegions';
 import { createRanking, getMaxDeltaE, getTopEntries } from './ranking';
@@ -10,6 +11,8 @@ import { SEARCH_TIMEOUT_MS, shouldStop } from './searchControl';
 
 // Beyond this deltaE, linear models can miss the best recipes.
 const MAX_LINEAR_DELTA_E = 8;
+// Groups this small may hold fewer than five recipes, so none may be missed.
+const MAX_EXHAUSTIVE_PAINT_COUNT = 3;
 
 function validateRequest({ targetHex, maxPaintCount }) {
   if (!/^#?[0-9a-f]{6}$/i.test(targetHex)) {
@@ -33,6 +36,15 @@ function createSearch(request) {
     completedPassCount: 0,
     isStopped: false,
   };
+}
+
+function searchTinyGroups(search, groups) {
+  for (const paints of groups) {
+    const maxSize = Math.min(paints.length, search.maxPaintCount);
+    for (let size = 2; size <= maxSize && !shouldStop(search); size++) {
+      searchAllRatios(search, paints, size);
+    }
+  }
 }
 
 function formatRecipe({ paints, percents, hex, deltaE, meanComponentDeltaE }) {
@@ -69,7 +81,9 @@ export function searchRecipes(request) {
   const ownedPaintIds = new Set(request.ownedPaintIds);
   const groups = createPaintGroups(request.paints, ownedPaintIds);
   searchRegions(search, groups);
-  if (
+  if (groups.every(paints => paints.length <= MAX_EXHAUSTIVE_PAINT_COUNT)) {
+    searchTinyGroups(search, groups);
+  } else if (
     getMaxDeltaE(search.ranking) > MAX_LINEAR_DELTA_E &&
     !shouldStop(search)
   ) {

@@ -6,8 +6,9 @@ import { convertSrgbToLab } from '../../color/lab';
 import { convertLinearToSrgb } from '../../color/srgb';
 import { findNearestFace } from '../geometry/simplex';
 
-// Offsets of the red and blue channels from a grey, in bytes.
-const TINT_OFFSETS = [-24, -16, -10, -6, -3, 0, 3, 6, 10, 16, 24];
+// Offsets of the red and blue channels from a grey, in bytes. Hue changes fastest near 0.
+const TINT_SIZES = [1, 2, 3, 4, 5, 7, 10, 16, 24];
+const TINT_OFFSETS = [0, ...TINT_SIZES, ...TINT_SIZES.map(size => -size)];
 // Tints within about 55 degrees of the target's hue lead to the target itself.
 const MAX_HUE_COSINE = 0.6;
 // The minimum is narrow in tint and wide in lightness.

@@ -19,7 +19,7 @@ import {
   getTopPaintSets,
 } from '../ranking';
 import { shouldStop } from '../searchControl';
-import { rankBestRatio } from './removeRedundantRecipes';
+import { searchAllRatios } from './searchAllRatios';
 import { searchRegions } from './searchRegions';
 
 const WORKING_SET_SIZE = 12;
@@ -116,6 +116,6 @@ export function searchDistant(search, groups) {
   const [best] = search.ranking.entries;
   if (greyTarget !== null && best?.paintCount === 3) {
     // CIEDE2000 jumps at the opposite hue, and a climb can stall along that edge.
-    rankBestRatio(search, best.paints);
+    searchAllRatios(search, best.paints, 3);
   }
 }
