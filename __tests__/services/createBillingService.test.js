@@ -1,14 +1,17 @@
+import '../support/nativeModules/installNativeModules';
 import { Platform } from 'react-native';
 import { createFakeStoreAccount } from '../../dev/services/createFakeStoreAccount';
 import { createBillingService } from '../../src/services/createBillingService';
-import * as iapMock from '../support/iapMock';
+import {
+  createNativeError,
+  dropConnection,
+  emitPurchase,
+  emitPurchaseError,
+  iapModule,
+  resetIapModule,
+} from '../support/nativeModules/iapModule';
+import { silenceIapErrors } from '../support/nativeModules/silenceIapErrors';
 import { startStoreServer } from '../support/startStoreServer';
-
-jest.mock('react-native-iap', () => require('../support/iapMock'));
-jest.mock('react-native-device-info', () => ({
-  getUniqueId: async () => '7D444840-9DC0-11D1-B245-5FFDCE74FAD2',
-  getInstanceId: async () => 'android-instance-id',
-}));
 
 const isIos = Platform.OS === 'ios';
 let account;
@@ -25,14 +28,15 @@ afterAll(() => server.close());
 beforeEach(() => {
   jest.clearAllMocks();
   account = createFakeStoreAccount();
-  iapMock.resetIapMock(account);
+  resetIapModule(account);
+  silenceIapErrors();
   billing = createBillingService({ storeUrl: server.url });
 });
 
 function failPaymentWith(code, beforeError = () => {}) {
-  iapMock.requestPurchase.mockImplementationOnce(async () => {
+  iapModule.requestPurchase.mockImplementationOnce(async () => {
     beforeError();
-    iapMock.emitPurchaseError(code);
+    emitPurchaseError(code);
   });
 }
 
@@ -48,15 +52,21 @@ test('finishes the transaction as a non-consumable', async () => {
   const { purchaseId } = await billing.buyPremium();
   await billing.finishPurchase(purchaseId);
 
-  expect(iapMock.finishTransaction).toHaveBeenCalledWith({
-    purchase: expect.objectContaining({ id: purchaseId }),
-    isConsumable: false,
-  });
+  expect(iapModule.finishTransaction).toHaveBeenCalledWith(
+    isIos
+      ? { ios: { transactionId: purchaseId } }
+      : {
+          android: {
+            purchaseToken: `token-${purchaseId}`,
+            isConsumable: false,
+          },
+        },
+  );
 });
 
 test('reconnects after the store drops the connection', async () => {
   await billing.getStatus();
-  iapMock.dropConnection();
+  dropConnection();
 
   expect((await billing.buyPremium()).status).toBe('purchased');
 });
@@ -96,9 +106,21 @@ test('restores when the payment sheet reports already-owned', async () => {
 });
 
 test('reports failed when requestPurchase rejects', async () => {
-  iapMock.requestPurchase.mockRejectedValueOnce(new Error('No activity'));
+  iapModule.requestPurchase.mockRejectedValueOnce(new Error('No activity'));
 
   expect(await billing.buyPremium()).toEqual({ status: 'failed' });
+});
+
+test.each([
+  ['network-error', 'offline'],
+  ['service-disconnected', 'offline'],
+  ['billing-unavailable', 'failed'],
+])('maps the lookup error %s to %s', async (code, expectedStatus) => {
+  iapModule.getAvailablePurchases.mockRejectedValueOnce(
+    createNativeError(code),
+  );
+
+  expect(await billing.restorePurchase()).toEqual({ status: expectedStatus });
 });
 
 test('ignores errors and other products outside a payment', async () => {
@@ -106,18 +128,24 @@ test('ignores errors and other products outside a payment', async () => {
   billing.subscribe(listener);
   await billing.getStatus();
 
-  iapMock.emitPurchaseError('query-product');
-  iapMock.emitTransaction({ productId: 'other', purchaseState: 'purchased' });
+  emitPurchaseError('query-product');
+  emitPurchase({
+    purchaseId: '1',
+    productId: 'other',
+    status: 'purchased',
+    installId: 'other',
+  });
 
   expect(listener).not.toHaveBeenCalled();
 });
 
 test('publishes a purchase that a lookup finds after the timeout', async () => {
   await billing.buyPremium();
-  const transactions = await iapMock.getAvailablePurchases();
+  const transactions = await iapModule.getAvailablePurchases({});
+  resetIapModule(account);
   billing = createBillingService({ storeUrl: server.url, lookupTimeoutMs: 20 });
   let resolveLookup;
-  iapMock.getAvailablePurchases.mockReturnValueOnce(
+  iapModule.getAvailablePurchases.mockReturnValueOnce(
     new Promise(resolve => {
       resolveLookup = resolve;
     }),
@@ -133,7 +161,15 @@ test('publishes a purchase that a lookup finds after the timeout', async () => {
 test('syncs the account on restore on iOS only', async () => {
   await billing.restorePurchase();
 
-  expect(iapMock.syncIOS).toHaveBeenCalledTimes(isIos ? 1 : 0);
+  expect(iapModule.syncIOS).toHaveBeenCalledTimes(isIos ? 1 : 0);
+});
+
+test('reports a dismissed sign-in sheet as cancelled on iOS', async () => {
+  iapModule.syncIOS.mockRejectedValueOnce(createNativeError('user-cancelled'));
+
+  expect(await billing.restorePurchase()).toEqual({
+    status: isIos ? 'cancelled' : 'none',
+  });
 });
 
 test('reports a refund on iOS only', async () => {

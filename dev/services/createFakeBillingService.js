@@ -1,8 +1,8 @@
 import { createBilling } from '../../src/services/billing/createBilling';
-import { createBillingError } from '../../src/utils/billing/classifyBillingError';
+import { createBillingError } from '../../src/utils/billing/createBillingError';
 import { createFakeStoreAccount } from './createFakeStoreAccount';
 
-export const FAKE_PRICE = '$4.99';
+const FAKE_PRICE = '$4.99';
 
 function convertPurchase(purchase) {
   return {

@@ -1,4 +1,4 @@
-import { createBillingError } from '../../src/utils/billing/classifyBillingError';
+import { createBillingError } from '../../src/utils/billing/createBillingError';
 
 const ERROR_CODES_BY_FAILURE = {
   purchaseCancelled: 'user-cancelled',

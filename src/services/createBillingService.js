@@ -4,7 +4,7 @@ import { createBilling } from './billing/createBilling';
 import { createIapClient } from './billing/createIapClient';
 
 /** The non-consumable product's id in App Store Connect and Play Console. */
-export const PREMIUM_PRODUCT_ID = 'app.tintbench.premium';
+const PREMIUM_PRODUCT_ID = 'app.tintbench.premium';
 
 export const STORE_URL = Platform.select({
   ios: 'https://apps.apple.com/',

@@ -1,7 +1,5 @@
-import {
-  classifyBillingError,
-  createBillingError,
-} from '../../utils/billing/classifyBillingError';
+import { classifyBillingError } from '../../utils/billing/classifyBillingError';
+import { createBillingError } from '../../utils/billing/createBillingError';
 import {
   LOOKUP_TIMEOUT_MS,
   withLookupTimeout,

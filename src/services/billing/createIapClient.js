@@ -6,12 +6,13 @@ import {
   getAvailablePurchases,
   initConnection,
   latestTransactionIOS,
+  parseErrorStringToJsonObj,
   purchaseErrorListener,
   purchaseUpdatedListener,
   requestPurchase,
   syncIOS,
 } from 'react-native-iap';
-import { createBillingError } from '../../utils/billing/classifyBillingError';
+import { createBillingError } from '../../utils/billing/createBillingError';
 
 function convertPurchase(transaction) {
   return {
@@ -68,8 +69,14 @@ export function createIapClient({ productId }) {
     },
 
     async listPurchases() {
-      const transactions = await getAvailablePurchases();
-      return transactions.filter(isPremium).map(convertPurchase);
+      try {
+        const transactions = await getAvailablePurchases();
+        return transactions.filter(isPremium).map(convertPurchase);
+      } catch (error) {
+        // Unlike the other calls, this one leaves the native error's code as JSON in the message.
+        const { code, message } = parseErrorStringToJsonObj(error);
+        throw createBillingError(code, message);
+      }
     },
 
     // latestTransactionIOS resolves to null on Android.

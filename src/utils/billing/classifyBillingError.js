@@ -21,7 +21,3 @@ const ERROR_KINDS = new Map([
 export function classifyBillingError(error) {
   return ERROR_KINDS.get(error.code) ?? 'failed';
 }
-
-export function createBillingError(code, message) {
-  return Object.assign(new Error(message), { code });
-}

@@ -1,4 +1,4 @@
-import { createBillingError } from './classifyBillingError';
+import { createBillingError } from './createBillingError';
 
 export const LOOKUP_TIMEOUT_MS = 10_000;
 
