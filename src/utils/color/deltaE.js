@@ -6,7 +6,8 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Rises from 0 for neutral colors to 1 for vivid ones. Appears in G and R_C. */
 function calculateChromaWeight(chroma) {
-  const chromaPower = Math.pow(chroma, 7);
+  const cube = chroma * chroma * chroma;
+  const chromaPower = cube * cube * chroma;
   return Math.sqrt(chromaPower / (chromaPower + 6103515625)); // 25^7
 }
 
@@ -27,26 +28,35 @@ function calculateHueWeight(hue) {
   );
 }
 
-/** Calculates CIEDE2000 between two CIELAB colors, with kL = kC = kH = 1. */
+/**
+ * Calculates CIEDE2000 between two CIELAB colors, with kL = kC = kH = 1.
+ * Powers are written as products, because on Hermes each `**` is a native call.
+ */
 export function calculateDeltaE(labA, labB) {
   const meanLabChroma =
-    (Math.hypot(labA.a, labA.b) + Math.hypot(labB.a, labB.b)) / 2;
+    (Math.sqrt(labA.a * labA.a + labA.b * labA.b) +
+      Math.sqrt(labB.a * labB.a + labB.b * labB.b)) /
+    2;
   const aScale = 1.5 - calculateChromaWeight(meanLabChroma) / 2;
-  const chromaA = Math.hypot(labA.a * aScale, labA.b);
-  const chromaB = Math.hypot(labB.a * aScale, labB.b);
-  const hueA = calculateHue(labA.a * aScale, labA.b);
-  const hueB = calculateHue(labB.a * aScale, labB.b);
+  const scaledA = labA.a * aScale;
+  const scaledB = labB.a * aScale;
+  const chromaA = Math.sqrt(scaledA * scaledA + labA.b * labA.b);
+  const chromaB = Math.sqrt(scaledB * scaledB + labB.b * labB.b);
+  const hueA = calculateHue(scaledA, labA.b);
+  const hueB = calculateHue(scaledB, labB.b);
   let hueDifference = hueB - hueA;
   if (Math.abs(hueDifference) > 180) {
     hueDifference -= 360 * Math.sign(hueDifference);
   }
   const meanHue = (hueA + hueDifference / 2 + 360) % 360;
   const meanChroma = (chromaA + chromaB) / 2;
-  const lightnessOffset = ((labA.l + labB.l) / 2 - 50) ** 2;
+  const lightnessOffset = (labA.l + labB.l) / 2 - 50;
+  const squaredOffset = lightnessOffset * lightnessOffset;
+  const blueOffset = (meanHue - 275) / 25;
 
   const lightnessTerm =
     (labB.l - labA.l) /
-    (1 + (0.015 * lightnessOffset) / Math.sqrt(20 + lightnessOffset));
+    (1 + (0.015 * squaredOffset) / Math.sqrt(20 + squaredOffset));
   const chromaTerm = (chromaB - chromaA) / (1 + 0.045 * meanChroma);
   const hueTerm =
     (2 *
@@ -56,9 +66,7 @@ export function calculateDeltaE(labA, labB) {
   const rotation =
     -2 *
     calculateChromaWeight(meanChroma) *
-    Math.sin(
-      60 * RADIANS_PER_DEGREE * Math.exp(-(((meanHue - 275) / 25) ** 2)),
-    );
+    Math.sin(60 * RADIANS_PER_DEGREE * Math.exp(-blueOffset * blueOffset));
   return Math.sqrt(
     lightnessTerm * lightnessTerm +
       chromaTerm * chromaTerm +
