@@ -5,14 +5,12 @@ import {
   applyParts,
   removePaint,
   replacePaint,
-  restoreMix,
-  selectMix,
 } from '../redux/mixSlice';
 import { useDialog } from './useDialog';
 import { useMixGetter } from './useMixSelector';
 import { usePaintLabels } from './usePaintLabels';
 import { usePaintPicker } from './usePaintPicker';
-import { useToast } from './useToast';
+import { useUndoableMixChange } from './useUndoableMixChange';
 
 /** Returns the actions that change which paints are in the mix. */
 export function useMixPaints() {
@@ -20,7 +18,7 @@ export function useMixPaints() {
   const getMix = useMixGetter();
   const { t } = useTranslation();
   const { confirm } = useDialog();
-  const { showToast } = useToast();
+  const changeMix = useUndoableMixChange();
   const { getTitle } = usePaintLabels();
   const { pickPaint, pickPaints } = usePaintPicker();
 
@@ -47,15 +45,10 @@ export function useMixPaints() {
   }
 
   function removeWithUndo(catalogId, paint) {
-    const previousMix = selectMix(store.getState());
-    store.dispatch(removePaint(catalogId));
-    showToast({
-      message: t('mix.removed', { paint: getTitle(paint) }),
-      action: {
-        label: t('common.undo'),
-        onPress: () => store.dispatch(restoreMix(previousMix)),
-      },
-    });
+    changeMix(
+      removePaint(catalogId),
+      t('mix.removed', { paint: getTitle(paint) }),
+    );
   }
 
   function confirmRemoval({ label, parts }) {

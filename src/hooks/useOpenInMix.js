@@ -1,14 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'react-redux';
-import {
-  loadRecipe,
-  restoreMix,
-  selectMix,
-  startFromPaint,
-} from '../redux/mixSlice';
-import { useToast } from './useToast';
+import { loadRecipe, startFromPaint } from '../redux/mixSlice';
+import { useUndoableMixChange } from './useUndoableMixChange';
 
 /**
  * `openRecipe({components, customColorId})` replaces the mix, and `openPaint(catalogId)`
@@ -16,22 +10,14 @@ import { useToast } from './useToast';
  */
 export function useOpenInMix() {
   const navigation = useNavigation();
-  const store = useStore();
+
   const { t } = useTranslation();
-  const { showToast } = useToast();
+  const changeMix = useUndoableMixChange();
 
   return useMemo(() => {
     function openMix(action) {
-      const previousMix = selectMix(store.getState());
-      store.dispatch(action);
+      changeMix(action, t('mix.opened'));
       navigation.navigate('Tabs', { screen: 'Mix' }, { pop: true });
-      showToast({
-        message: t('mix.opened'),
-        action: {
-          label: t('common.undo'),
-          onPress: () => store.dispatch(restoreMix(previousMix)),
-        },
-      });
     }
 
     return {
@@ -39,5 +25,5 @@ export function useOpenInMix() {
         openMix(loadRecipe({ components, customColorId })),
       openPaint: catalogId => openMix(startFromPaint(catalogId)),
     };
-  }, [navigation, showToast, store, t]);
+  }, [changeMix, navigation, t]);
 }

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { parseNumberInput } from '../utils/input/parseNumberInput';
 import { MIN_PERCENT } from '../utils/ratios/ratioLimits';
 
@@ -31,6 +32,15 @@ export function usePercentDraft({ percent, maxPercent, onSubmit }) {
       onSubmit(value);
     }
   }
+
+  // Android's back button hides the keyboard without a blur event.
+  const submitLatestText = useEffectEvent(submitText);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () =>
+      submitLatestText(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   return {
     text,

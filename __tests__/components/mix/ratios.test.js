@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { PAINT_IDS } from '../../../dev/sampleData/paintIds';
 import { dragSlider, getPercents, renderMix } from '../../support/mixScreen';
 
@@ -104,4 +105,13 @@ test('the mix survives a restart', async () => {
   await restartApp();
 
   expect(getPercents()).toEqual([75, 25]);
+});
+
+test('a typed percent applies when the keyboard hides without a blur', async () => {
+  await renderMix({ [C1]: 50, [C5]: 50 });
+  fireEvent.changeText(screen.getAllByDisplayValue('50')[0], '40');
+
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+
+  expect(getPercents()).toEqual([40, 60]);
 });

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
 import { createI18n } from '../../utils/i18n/createI18n';
@@ -10,11 +10,15 @@ import { ToastProvider } from '../common/ToastProvider';
 
 /** Supplies language, theme, dialogs and toasts. Without settings it follows the device. */
 export function InterfaceProviders({ language, theme = 'system', children }) {
-  const { locale } = useServices();
+  const { appearance, locale } = useServices();
   const i18n = useMemo(
     () => createI18n(language ?? resolveLanguage(locale.getLanguageTags())),
     [language, locale],
   );
+
+  useEffect(() => {
+    appearance.setTheme(theme);
+  }, [appearance, theme]);
 
   return (
     <I18nextProvider i18n={i18n}>

@@ -15,6 +15,9 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Keeps Korean words whole at line ends. Other languages are unaffected.
+      lineBreakStrategyIOS="hangul-word"
+
       style={[
         TEXT_STYLES[variant],
         { color: colors[color] ?? color },

@@ -31,7 +31,11 @@ export function Banner({
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} size={18} color={foreground} />
       <View style={styles.content}>
-        <AppText variant="label" color={foreground} aria-live="polite">
+        <AppText
+          variant="label"
+          color={foreground}
+          accessibilityLiveRegion="polite"
+        >
           {message}
         </AppText>
         {action && (

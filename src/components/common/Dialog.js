@@ -16,12 +16,25 @@ const FADE_DURATION_MS = 150;
 
 /**
  * A modal question. `actions` are Button props, main action first. A tap outside does not
- * close it, so typed text cannot be lost by accident.
+ * close it, so typed text cannot be lost by accident. `inputRef` is the field to focus.
  */
-export function Dialog({ title, message, actions, isOpen, onClose, children }) {
+export function Dialog({
+  title,
+  message,
+  actions,
+  inputRef,
+  isOpen,
+  onClose,
+  children,
+}) {
   const { colors } = useTheme();
   if (!isOpen) {
     return null;
+  }
+
+  // In a Modal, autoFocus opens no keyboard on Android and ignores selectTextOnFocus on iOS.
+  function focusInput() {
+    setTimeout(() => inputRef?.current?.focus(), FADE_DURATION_MS);
   }
 
   // The native Modal is not animated: iOS cannot present a share sheet while one is fading out.
@@ -30,6 +43,7 @@ export function Dialog({ title, message, actions, isOpen, onClose, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      onShow={focusInput}
       onRequestClose={onClose}
     >
       <Animated.View
@@ -44,7 +58,10 @@ export function Dialog({ title, message, actions, isOpen, onClose, children }) {
             <View
               aria-modal
               onAccessibilityEscape={onClose}
-              style={[styles.dialog, { backgroundColor: colors.surface }]}
+              style={[
+                styles.dialog,
+                { backgroundColor: colors.surface, borderColor: colors.border },
+              ]}
             >
               <AppText role="heading" variant="heading">
                 {title}
@@ -81,6 +98,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: 20,
     borderRadius: RADIUS.hero,
+    borderWidth: 1,
   },
   actions: { gap: SPACING.sm, marginTop: SPACING.xs },
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { validateName } from '../../utils/input/validateName';
 import { MAX_NAME_LENGTH } from '../../utils/records/limits';
@@ -12,6 +12,7 @@ import { TextField } from './TextField';
  */
 export function NameDialog({ title, hex, initialName, hint, onSave, onClose }) {
   const { t } = useTranslation();
+  const inputRef = useRef(null);
   const [name, setName] = useState(initialName);
   const [isSaving, setIsSaving] = useState(false);
   const errorCode = validateName(name, MAX_NAME_LENGTH);
@@ -31,6 +32,7 @@ export function NameDialog({ title, hex, initialName, hint, onSave, onClose }) {
   // The dialog is hidden while saving, because it would cover the Paywall or the Retry dialog.
   return (
     <Dialog
+      inputRef={inputRef}
       isOpen={!isSaving}
       title={title}
       onClose={onClose}
@@ -44,7 +46,7 @@ export function NameDialog({ title, hex, initialName, hint, onSave, onClose }) {
       ]}
     >
       <TextField
-        autoFocus
+        ref={inputRef}
         selectTextOnFocus
         label={t('saveColor.name')}
         leading={<Swatch hex={hex} size={28} />}

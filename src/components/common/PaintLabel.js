@@ -15,7 +15,7 @@ export function PaintLabel({ paint, subtitle, isOwned = false, status }) {
 
   return (
     <View style={styles.label}>
-      <AppText>
+      <AppText numberOfLines={3}>
         {Boolean(paint?.code) && (
           <AppText variant="bodyStrong">{paint.code} </AppText>
         )}

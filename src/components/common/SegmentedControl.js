@@ -8,7 +8,14 @@ import { Touchable } from './Touchable';
 const SEGMENT_INSET = 3;
 
 /** `options` is `[{value, label, icon?, accessibilityLabel?}]`. `label` names the group for screen readers. */
-export function SegmentedControl({ label, options, value, onChange, style }) {
+export function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+  isCompact = false,
+  style,
+}) {
   const { colors } = useTheme();
 
   return (
@@ -30,6 +37,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              isCompact && styles.compact,
               isSelected && [
                 styles.selected,
                 { backgroundColor: colors.selectedFill },
@@ -71,6 +79,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.field - SEGMENT_INSET,
   },
+  // On the phone, growing segments make the track as wide as its parent.
+  compact: { flexGrow: 0 },
   selected: { boxShadow: '0 1px 2px rgba(0, 0, 0, 0.16)' },
   label: { flexShrink: 1 },
 });

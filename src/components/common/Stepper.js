@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 
 const BUTTON_WIDTH = 36;
 
-function StepButton({ icon, label, isEnabled, onStep }) {
+function StepButton({ icon, label, value, isEnabled, onStep }) {
   const { haptics } = useServices();
   const pressProps = usePressRepeat(() => {
     haptics.triggerStep();
@@ -22,6 +22,9 @@ function StepButton({ icon, label, isEnabled, onStep }) {
   return (
     <Touchable
       aria-label={label}
+      // A screen reader speaks the new value after each step.
+      aria-valuetext={String(value)}
+
       disabled={!isEnabled}
       hitSlop={(MIN_TOUCH_SIZE - BUTTON_WIDTH) / 2}
       style={styles.button}
@@ -45,6 +48,7 @@ export function Stepper({ label, value, min, max, onStep, children }) {
       <View style={[styles.background, { backgroundColor: colors.fill }]} />
       <StepButton
         icon={Minus}
+        value={value}
         label={t('common.decrease', { label })}
         isEnabled={value > min}
         onStep={() => onStep(-1)}
@@ -55,7 +59,7 @@ export function Stepper({ label, value, min, max, onStep, children }) {
           isTabular
           isCentered
           aria-label={t('common.labelledValue', { label, value })}
-          aria-live="polite"
+
           style={styles.value}
         >
           {value}
@@ -63,6 +67,7 @@ export function Stepper({ label, value, min, max, onStep, children }) {
       )}
       <StepButton
         icon={Plus}
+        value={value}
         label={t('common.increase', { label })}
         isEnabled={value < max}
         onStep={() => onStep(1)}

@@ -44,6 +44,9 @@ export function TextField({
         {leading}
         <AppTextInput
           aria-label={label}
+          // iOS scrolls a multiline input above the keyboard only if it cannot scroll itself.
+          scrollEnabled={!inputProps.multiline}
+
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
@@ -80,7 +83,7 @@ const styles = StyleSheet.create({
   },
   input: { flex: 1, minHeight: 46 },
   multilineInput: {
-    minHeight: 88,
+    minHeight: 66,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.md,
     textAlignVertical: 'top',

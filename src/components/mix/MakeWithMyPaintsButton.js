@@ -1,5 +1,6 @@
 import PaintBucket from 'lucide-react-native/icons/paint-bucket';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useMixGetter, useMixSelector } from '../../hooks/useMixSelector';
 import { useOpenResults } from '../../hooks/useOpenResults';
 import { Button } from '../common/Button';
@@ -16,6 +17,9 @@ export function MakeWithMyPaintsButton() {
       icon={PaintBucket}
       label={t('common.makeWithMyPaints')}
       disabled={!hasColor}
+      // Blurring a percent field applies the number typed in it.
+      onPressIn={Keyboard.dismiss}
+
       onPress={() => openResults({ hex: getMix().hex }, { isOwnedOnly: true })}
     />
   );

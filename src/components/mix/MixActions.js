@@ -2,6 +2,7 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useAddMissingPaints } from '../../hooks/useAddMissingPaints';
 import { useMixGetter, useMixSelector } from '../../hooks/useMixSelector';
 import { IconButton } from '../common/IconButton';
@@ -27,6 +28,8 @@ export function MixActions() {
         variant="primary"
         label={t('saveColor.title')}
         disabled={!hasColor}
+        // Blurring a percent field applies the number typed in it.
+        onPressIn={Keyboard.dismiss}
         onPress={() => setIsSaveOpen(true)}
       />
       {isSaveOpen && <SaveMixDialog onClose={() => setIsSaveOpen(false)} />}

@@ -23,7 +23,7 @@ function MixSwatch({ onOpenDrops }) {
         hex={hex}
         title={hex}
         caption={!hex && t('mix.noPreview')}
-        minHeight="25%"
+        minHeight="24%"
         action={
           hex && {
             label: t('drops.title'),

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -22,6 +22,7 @@ const KEYBOARD_TYPE = Platform.select({
 
 export function PartsDialog({ onClose }) {
   const { t } = useTranslation();
+  const inputRef = useRef(null);
   const dispatch = useDispatch();
   const { getTitle } = usePaintLabels();
   const { components } = useResolvedMix();
@@ -45,6 +46,7 @@ export function PartsDialog({ onClose }) {
 
   return (
     <Dialog
+      inputRef={inputRef}
       isOpen
       title={t('mix.parts.title')}
       onClose={onClose}
@@ -54,7 +56,7 @@ export function PartsDialog({ onClose }) {
       ]}
     >
       <TextField
-        autoFocus
+        ref={inputRef}
         autoCorrect={false}
         keyboardType={KEYBOARD_TYPE}
         label={t('mix.parts.label')}

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { FONTS, MIN_TOUCH_SIZE } from '../../utils/theme';
@@ -13,6 +14,7 @@ export function StepperInput({
   value,
   ...inputProps
 }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const inputRef = useRef(null);
   const color = isInvalid ? colors.danger : colors.text;
@@ -40,6 +42,7 @@ export function StepperInput({
           ref={inputRef}
           selectTextOnFocus
           returnKeyType="done"
+          inputAccessoryViewButtonLabel={t('common.done')}
           value={value}
           style={[
             styles.input,
@@ -64,7 +67,7 @@ const styles = StyleSheet.create({
   input: {
     position: 'absolute',
     width: '100%',
-    height: '100%',
+    height: MIN_TOUCH_SIZE,
     fontFamily: FONTS.semibold,
     fontSize: 15,
     fontVariant: ['tabular-nums'],

@@ -4,7 +4,7 @@ import PaintBucket from 'lucide-react-native/icons/paint-bucket';
 import Pipette from 'lucide-react-native/icons/pipette';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
@@ -56,6 +56,14 @@ export function TabBar({ state, navigation, insets }) {
             key={route.key}
             role="tab"
             aria-selected={isSelected}
+            // VoiceOver has no tab role, so the position says what the control is.
+            aria-valuetext={Platform.select({
+              ios: t('tabs.position', {
+                position: index + 1,
+                total: state.routes.length,
+              }),
+            })}
+
             onPress={() => selectTab(route, isSelected)}
             style={styles.tab}
           >

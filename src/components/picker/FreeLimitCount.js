@@ -31,7 +31,7 @@ export function FreeLimitCount({ limitName, selectedIds }) {
       variant="caption"
       color={isOverLimit ? 'warning' : 'textSecondary'}
       isCentered
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
     >
       {isOverLimit
         ? t('picker.overLimit', { count: total - limit, limit })

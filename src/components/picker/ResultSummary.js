@@ -32,7 +32,7 @@ export function ResultSummary({ results, selection, isNarrowed }) {
       <AppText
         variant="caption"
         color="textSecondary"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={styles.count}
       >
         {t('picker.resultCount', { count: results.length })}

@@ -21,7 +21,7 @@ export function SelectionFooter({ request, selectedIds, isSaving, onConfirm }) {
           variant="caption"
           color="textSecondary"
           isCentered
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
         >
           {t('picker.selectedOfRequired', {
             selected: count,

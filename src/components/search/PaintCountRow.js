@@ -43,6 +43,7 @@ export function PaintCountRow({ onChange }) {
       description={t('search.upTo', { count: maxPaintCount })}
       trailing={
         <SegmentedControl
+          isCompact
           label={t('search.paintCount')}
           options={options}
           value={maxPaintCount}

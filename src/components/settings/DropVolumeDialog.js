@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseNumberInput } from '../../utils/input/parseNumberInput';
 import { MAX_DROP_ML, MIN_DROP_ML } from '../../utils/records/limits';
@@ -9,6 +9,7 @@ const RANGE = { min: MIN_DROP_ML, max: MAX_DROP_ML };
 
 export function DropVolumeDialog({ dropMl, onSave, onClose }) {
   const { t } = useTranslation();
+  const inputRef = useRef(null);
   const [text, setText] = useState(String(dropMl));
   const { value, isInvalid } = parseNumberInput(text, {
     ...RANGE,
@@ -24,6 +25,7 @@ export function DropVolumeDialog({ dropMl, onSave, onClose }) {
 
   return (
     <Dialog
+      inputRef={inputRef}
       isOpen
       title={t('settings.dropVolume')}
       message={t('settings.dropVolumeHelp')}
@@ -38,7 +40,7 @@ export function DropVolumeDialog({ dropMl, onSave, onClose }) {
       ]}
     >
       <TextField
-        autoFocus
+        ref={inputRef}
         selectTextOnFocus
         inputMode="decimal"
         label={t('settings.dropVolumeField')}

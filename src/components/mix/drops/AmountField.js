@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
   },
-  units: { flexGrow: 1 },
+  units: { flexGrow: 1, flexBasis: 120 },
 });

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAdjustActions } from '../../../hooks/useAdjustActions';
 import { useServices } from '../../../hooks/useServices';
 import { useSliderGesture } from '../../../hooks/useSliderGesture';
 import {
@@ -13,11 +14,6 @@ import {
 } from '../../../redux/mixSlice';
 import { MIN_PERCENT } from '../../../utils/ratios/ratioLimits';
 import { SliderTrack, THUMB_SIZE } from './SliderTrack';
-
-const DELTA_BY_ACTION = { increment: 1, decrement: -1 };
-const ACCESSIBILITY_ACTIONS = Object.keys(DELTA_BY_ACTION).map(name => ({
-  name,
-}));
 
 export function RatioSlider({ catalogId, title, hex }) {
   const { t } = useTranslation();
@@ -36,6 +32,10 @@ export function RatioSlider({ catalogId, title, hex }) {
     },
     [catalogId, dispatch, haptics],
   );
+  const adjustProps = useAdjustActions(
+    t('mix.ratioOf', { paint: title }),
+    delta => dispatch(stepPercent({ catalogId, delta })),
+  );
   const testId = `slider:${catalogId}`;
   const { gesture, thumbPercent, trackWidth } = useSliderGesture({
     percent,
@@ -49,22 +49,12 @@ export function RatioSlider({ catalogId, title, hex }) {
   return (
     <View
       testID={testId}
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={t('mix.ratioOf', { paint: title })}
+      {...adjustProps}
       aria-valuemin={MIN_PERCENT}
       aria-valuemax={maxPercent}
       aria-valuenow={percent}
       aria-valuetext={t('common.percent', { percent })}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        dispatch(
-          stepPercent({
-            catalogId,
-            delta: DELTA_BY_ACTION[nativeEvent.actionName] ?? 0,
-          }),
-        )
-      }
+
       style={styles.slider}
     >
       <SliderTrack
