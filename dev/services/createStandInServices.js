@@ -17,6 +17,7 @@ export function createStandInServices({
 }) {
   return {
     ...bundledData,
+    appearance: { setTheme() {} },
     appInfo: { version },
     billing: createFakeBillingService({ failures }),
     camera: createFakeCameraService({ failures, openImage }),
