@@ -44,8 +44,26 @@ describe('sharing', () => {
     // The library moves url into urls on iOS.
     const [{ url, urls = [url] }] = shareModule.open.mock.lastCall;
     const path = convertUriToPath(urls[0]);
-    expect(path).toBe('/data/App Caches/backup.json');
+    expect(path).toBe('/data/App Caches/shared/backup.json');
     expect(bytesByPath.get(path).toString()).toBe(FILE_TEXT);
+  });
+
+  test('keeps only the last shared file', async () => {
+    await files.shareFile({ fileName: 'earlier.json', text: FILE_TEXT });
+
+    await shareFile();
+
+    expect([...bytesByPath.keys()]).toEqual([
+      '/data/App Caches/shared/backup.json',
+    ]);
+  });
+
+  test('deleteSharedFiles leaves no exported data', async () => {
+    await shareFile();
+
+    await files.deleteSharedFiles();
+
+    expect(bytesByPath.size).toBe(0);
   });
 
   test('reports a dismissed share sheet as cancelled', async () => {

@@ -1,5 +1,6 @@
 import {
   CachesDirectoryPath,
+  mkdir,
   readFile,
   stat,
   unlink,
@@ -15,6 +16,18 @@ import {
 import Share from 'react-native-share';
 
 const LOCAL_COPY_NAME = 'import.json';
+
+// Android's share provider exposes the cache directory, not the documents directory.
+const getShareDirectory = () => `${CachesDirectoryPath}/shared`;
+
+/** Never rejects: the path may not exist, and the system also purges the cache directory. */
+function deleteFromCache(path) {
+  return unlink(path).catch(() => {});
+}
+
+function deleteSharedFiles() {
+  return deleteFromCache(getShareDirectory());
+}
 
 async function openShareSheet(options) {
   const { success } = await Share.open({ ...options, failOnCancel: false });
@@ -49,19 +62,25 @@ async function copyToCache(uri) {
   return decodeURIComponent(copy.localUri);
 }
 
-/** Every method rejects when the system cannot read, write or share. */
+/** The share and pick methods reject when the system cannot read, write or share. */
 export function createFileService() {
   return {
-    /** Resolves to {status: 'shared' | 'cancelled'}. */
+    /**
+     * Resolves to {status: 'shared' | 'cancelled'}. The file stays until the next call or
+     * deleteSharedFiles, because an Android app can read it after the share sheet closes.
+     */
     async shareFile({ fileName, text }) {
-      // Android's share provider exposes the cache directory, not the documents directory.
-      const path = `${CachesDirectoryPath}/${fileName}`;
+      await deleteSharedFiles();
+      await mkdir(getShareDirectory());
+      const path = `${getShareDirectory()}/${fileName}`;
       await writeFile(path, text, 'utf8');
       return openShareSheet({
         url: `file://${path}`,
         type: 'application/json',
       });
     },
+
+    deleteSharedFiles,
 
     /** Resolves to {status: 'shared' | 'cancelled'}. */
     shareText(text) {
@@ -86,8 +105,7 @@ export function createFileService() {
           ? { status: 'tooLarge', fileName }
           : { status: 'picked', fileName, text: await readFile(path, 'utf8') };
       } finally {
-        // The system purges the cache directory, so a failed unlink is harmless.
-        await unlink(path).catch(() => {});
+        await deleteFromCache(path);
       }
     },
   };

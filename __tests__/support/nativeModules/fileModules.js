@@ -4,10 +4,14 @@ const CACHE_DIRECTORY = '/data/App Caches';
 /** The file system: each file's bytes by absolute path. */
 export const bytesByPath = new Map();
 
+function createMissingFileError(path) {
+  const error = new Error(`ENOENT: no such file or directory, '${path}'`);
+  return Object.assign(error, { code: 'ENOENT' });
+}
+
 function getBytes(path) {
   if (!bytesByPath.has(path)) {
-    const error = new Error(`ENOENT: no such file or directory, '${path}'`);
-    throw Object.assign(error, { code: 'ENOENT' });
+    throw createMissingFileError(path);
   }
   return bytesByPath.get(path);
 }
@@ -23,8 +27,15 @@ export const fileSystemModule = {
   }),
   readFile: jest.fn(async path => getBytes(path).toString('base64')),
   stat: async path => ({ size: getBytes(path).length }),
+  mkdir: async () => {},
   async unlink(path) {
-    bytesByPath.delete(path);
+    const filePaths = [...bytesByPath.keys()].filter(
+      filePath => filePath === path || filePath.startsWith(`${path}/`),
+    );
+    if (filePaths.length === 0) {
+      throw createMissingFileError(path);
+    }
+    filePaths.forEach(filePath => bytesByPath.delete(filePath));
   },
 };
 
