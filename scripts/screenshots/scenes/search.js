@@ -58,7 +58,7 @@ export const scenes = [
       await selectTargetKind(app, 'paint');
       await app.press(app.t('search.choose.paint'));
       await app.fill(app.t('picker.searchLabel'), 'c117');
-      await app.page.getByRole('button', { name: /^C117/ }).click();
+      await app.page.getByRole('button', { name: /^C117/ }).first().click();
     },
   },
   { name: 'search-standard', query: 'data=sample', prepare: chooseStandard },
