@@ -15,6 +15,7 @@ const SHORT_MAKER_NAMES = new Map([
   ['The Army Painter', 'Army Painter'],
   ['Warhammer Colour', 'Warhammer'],
 ]);
+const CODE_PART = /\d+|[^\d\s.-]+/g;
 const SORT_KEY_DIGIT_COUNT = 12;
 
 const sortKeysByCode = new Map();
@@ -37,15 +38,17 @@ export function getBrandLabel({ maker, range }) {
   return `${SHORT_MAKER_NAMES.get(maker) ?? maker} ${range}`;
 }
 
+function padNumber(codePart) {
+  const isNumber = codePart[0] >= '0' && codePart[0] <= '9';
+  return isNumber ? codePart.padStart(SORT_KEY_DIGIT_COUNT, '0') : codePart;
+}
+
 /** Returns a string whose code unit order is the numeric order of codes: XF-2 before XF-10. */
 export function getCodeSortKey(code) {
   let sortKey = sortKeysByCode.get(code);
   if (sortKey === undefined) {
-    sortKey = code
-      .normalize('NFKC')
-      .toLowerCase()
-      .replace(/\d+/g, digits => digits.padStart(SORT_KEY_DIGIT_COUNT, '0'))
-      .replace(/[\s.-]/g, '');
+    const parts = code.normalize('NFKC').toLowerCase().match(CODE_PART) ?? [];
+    sortKey = parts.map(padNumber).join('');
     sortKeysByCode.set(code, sortKey);
   }
   return sortKey;

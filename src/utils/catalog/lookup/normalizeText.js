@@ -1,17 +1,19 @@
-const KATAKANA = /[\u30a1-\u30f6]/g;
-const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
-const SMALL_VOWEL = /[ぁぃぅぇぉ]/g;
+const HIRAGANA = /[\u3041-\u3096]/g;
+const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
+const SMALL_VOWEL = /[ァィゥェォ]/g;
 const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'’]/g;
-const DASH_AFTER_KANA = /([\u3041-\u309a])[-\u2010-\u2015\u2212](?![a-z\d])/g;
-const LONG_VOWEL_MARK_WITHOUT_KANA = /(^|[^\u3041-\u309a])ー+/g;
+const DASH_AFTER_KANA =
+  /([\u3099\u309a\u30a1-\u30f6])[-\u2010-\u2015\u2212](?![a-z\d])/g;
+const LONG_VOWEL_MARK_WITHOUT_KANA = /(^|[^\u3099\u309a\u30a1-\u30f6])ー+/g;
 const NEEDS_FOLDING = /[\u0080-\uffff']|gray/i;
-// Decomposed forms of ぐれい and ぐれー.
-const JAPANESE_GRAY = /く\u3099れい/g;
-const JAPANESE_GREY = 'く\u3099れー';
+// Decomposed forms of グレイ and グレー.
+const JAPANESE_GRAY = /ク\u3099レイ/g;
+const JAPANESE_GREY = 'ク\u3099レー';
 
-function convertToHiragana(katakana) {
+// Paint names are mostly katakana, so this direction converts the fewest characters.
+function convertToKatakana(hiragana) {
   return String.fromCharCode(
-    katakana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET,
+    hiragana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET,
   );
 }
 
@@ -24,7 +26,7 @@ function foldText(text) {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(KATAKANA, convertToHiragana)
+    .replace(HIRAGANA, convertToKatakana)
     .replace(SMALL_VOWEL, enlargeVowel)
     .replace(DASH_AFTER_KANA, '$1ー')
     .replace(LONG_VOWEL_MARK_WITHOUT_KANA, '$1-')

@@ -2,14 +2,15 @@ import { MAKER_ALIASES } from '../makers';
 import { normalizeText } from './normalizeText';
 
 // Letters outside ASCII, without the punctuation and symbol blocks.
-const OTHER_LETTERS = '[\u00d8-\u1fff\u3005\u3041-\u309fー\u3400-\ufdff]+';
+const OTHER_LETTERS =
+  '[\u3099-\u309f\u00d8-\u1fff\u3005\u30a1-\u30f6ー\u3400-\ufdff]+';
 const TOKEN = new RegExp(`[a-z]+|\\d+|${OTHER_LETTERS}`, 'g');
 const QUERY_WORD = new RegExp(`[a-z\\d]+|${OTHER_LETTERS}`, 'g');
 const SEPARATOR_BEFORE_DIGIT = /[-.,、。\u2010-\u2015\u2212]+(?=\d)/g;
 
 /** Reports whether a token is in a script that may omit the spaces between words. */
 export function isUnspacedScript(token) {
-  return token.charCodeAt(0) >= 0x1100;
+  return token >= '\u1100';
 }
 
 /** Splits text into normalized runs of Latin letters, of digits and of other letters. */
