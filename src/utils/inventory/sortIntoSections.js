@@ -4,7 +4,6 @@ import { getCodeSortKey } from '../catalog/paintLabels';
 import { appendToGroup } from '../collections/appendToGroup';
 import { FAMILIES_BY_HUE, getColorRank } from './getColorRank';
 
-const compareNumbers = (numberA, numberB) => numberA - numberB;
 const compareByIndexIn = values => (valueA, valueB) =>
   values.indexOf(valueA) - values.indexOf(valueB);
 
@@ -17,15 +16,20 @@ function groupPaints(paints, getKey, compareKeys) {
     .map(groupKey => ({ groupKey, paints: paintsByKey.get(groupKey) }));
 }
 
-function sortPaints(paints, getKey, compareKeys) {
-  return groupPaints(paints, getKey, compareKeys).flatMap(
-    group => group.paints,
-  );
+// On Hermes, concat is much faster than flat.
+const joinGroups = groups => [].concat(...groups);
+
+/** A stable bucket sort by getRank(paint), a non-negative integer. Returns the buckets in ascending order. */
+function groupByRank(paints, getRank) {
+  const paintsByRank = [];
+  paints.forEach(paint => (paintsByRank[getRank(paint)] ??= []).push(paint));
+  return Object.values(paintsByRank);
 }
 
 function sortByCode(paints) {
   const codedPaints = paints.filter(paint => paint.code !== '');
-  return sortPaints(codedPaints, paint => getCodeSortKey(paint.code)).concat(
+  const groups = groupPaints(codedPaints, paint => getCodeSortKey(paint.code));
+  return joinGroups(groups.map(group => group.paints)).concat(
     paints.filter(paint => paint.code === ''),
   );
 }
@@ -35,10 +39,8 @@ function sortByQuantity(paints, ownedPaints) {
   ownedPaints.forEach(record =>
     quantitiesById.set(record.catalogId, record.quantity),
   );
-  return sortPaints(
-    paints,
-    paint => -quantitiesById.get(paint.id),
-    compareNumbers,
+  return joinGroups(
+    groupByRank(paints, paint => quantitiesById.get(paint.id)).reverse(),
   );
 }
 
@@ -48,7 +50,7 @@ const SORT_FUNCTIONS = {
     groupPaints(paints, paint => paint.category, compareByIndexIn(CATEGORIES)),
   colorFamily: paints =>
     groupPaints(
-      sortPaints(paints, getColorRank, compareNumbers),
+      joinGroups(groupByRank(paints, getColorRank)),
       paint => paint.colorFamily,
       compareByIndexIn(FAMILIES_BY_HUE),
     ),
