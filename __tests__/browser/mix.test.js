@@ -72,19 +72,21 @@ test('a typed percent is measured in drops and saved as a custom color', async (
   const { page, press, fill, openTab, getControl, waitForText } =
     await openApp();
 
-  await fill('Percent of C34 Sky Blue', '80');
+  await fill('Percent of XF-23 Light Blue', '80');
   await page.keyboard.press('Enter');
   await press('Drops');
-  await fill('Total drops', '30');
+  await fill('Paint before thinner (drops)', '30');
   await waitForText('24 drops');
   await press('Close');
   await press('Save as custom color');
-  await fill('Name', 'Harbor blue');
+  await fill('Name', 'Interior green');
   await press('Save');
   await openTab('lists');
   await getControl('Custom colors', 'radio').click();
 
-  expect(await page.getByText('Harbor blue').textContent()).toBe('Harbor blue');
+  expect(await page.getByText('Interior green').textContent()).toBe(
+    'Interior green',
+  );
 });
 
 test('"Make it with my paints" finds recipes of owned paints', async () => {

@@ -5,8 +5,12 @@ import { useCallback } from 'react';
 export function useOpenPaintDetail() {
   const navigation = useNavigation();
   return useCallback(
-    catalogId =>
-      navigation.dispatch(StackActions.push('PaintDetail', { catalogId })),
+    catalogId => {
+      // The second tap of a double tap arrives after this screen has lost focus.
+      if (navigation.isFocused()) {
+        navigation.dispatch(StackActions.push('PaintDetail', { catalogId }));
+      }
+    },
     [navigation],
   );
 }

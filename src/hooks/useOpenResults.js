@@ -1,27 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useDispatch } from 'react-redux';
+import { changeSearchOptions } from '../redux/searchOptionsSlice';
+import { createPoolOptions } from '../utils/search/selectPaintPool';
 
 /**
- * Returns `openResults(target, options)`, which runs a recipe search in the Search tab.
- * target is `{hex, label?, paintId?, standardId?}`. options overrides
- * DEFAULT_POOL_OPTIONS.
+ * Returns `openResults(target, {isOwnedOnly})`, which searches for a color from outside the
+ * Search tab. target is `{hex, label?, paintId?, isMetallic?}`, and also fills the Search form.
  */
 export function useOpenResults() {
   const navigation = useNavigation();
+  const dispatch = useDispatch();
 
-  return useCallback(
-    (target, options = {}) => {
-      const resultsRoute = {
-        screen: 'Results',
-        params: { target, options },
-        initial: false,
-      };
-      navigation.navigate(
-        'Tabs',
-        { screen: 'Search', params: resultsRoute },
-        { pop: true },
-      );
-    },
-    [navigation],
-  );
+  return function openResults(target, { isOwnedOnly = false } = {}) {
+    const { hex, paintId } = target;
+    dispatch(
+      changeSearchOptions(
+        paintId
+          ? { targetKind: 'paint', targetPaintId: paintId }
+          : { targetKind: 'hex', colorText: hex },
+      ),
+    );
+
+    const params = {
+      target,
+      poolOptions: createPoolOptions(target, isOwnedOnly),
+    };
+    navigation.navigate(
+      'Tabs',
+      {
+        screen: 'Search',
+        params: { screen: 'Results', params, initial: false },
+      },
+      { pop: true },
+    );
+  };
 }

@@ -2,6 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useCallback, useContext } from 'react';
 import { useStore } from 'react-redux';
 import { selectIsPremium } from '../redux/purchaseSlice';
+import { useToast } from './useToast';
 
 function waitUntilRouteCloses(rootNavigation, routeName) {
   return new Promise(resolve => {
@@ -19,14 +20,17 @@ function waitUntilRouteCloses(rootNavigation, routeName) {
 export function usePaywall() {
   const rootNavigation = useContext(NavigationContainerRefContext);
   const store = useStore();
+  const { hideToast } = useToast();
 
   const openPaywall = useCallback(
     async limitName => {
+      // An earlier action's toast would cover the purchase button.
+      hideToast();
       rootNavigation.navigate('Paywall', { limitName });
       await waitUntilRouteCloses(rootNavigation, 'Paywall');
       return selectIsPremium(store.getState());
     },
-    [rootNavigation, store],
+    [hideToast, rootNavigation, store],
   );
 
   return { openPaywall };

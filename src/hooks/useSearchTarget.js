@@ -1,12 +1,13 @@
 import { useSelector } from 'react-redux';
 import { selectSearchOptions } from '../redux/searchOptionsSlice';
 import { parseColorInput } from '../utils/color/parseColorInput';
+import { createPaintTarget } from '../utils/search/createPaintTarget';
 import { findStandard } from '../utils/standards/standardLabels';
 import { useCatalog } from './useCatalog';
 import { usePaintLabels } from './usePaintLabels';
 import { useServices } from './useServices';
 
-/** Returns the chosen target, `{hex, label?, paintId?, standardId?}`, or null when there is none yet. */
+/** Returns the chosen target, `{hex, label?, paintId?, isMetallic?, standardId?}`, or null when there is none yet. */
 export function useSearchTarget() {
   const { targetKind, targetPaintId, colorText, imageHex, standardId } =
     useSelector(selectSearchOptions);
@@ -17,9 +18,7 @@ export function useSearchTarget() {
   switch (targetKind) {
     case 'paint': {
       const paint = catalog.getPaint(targetPaintId);
-      return paint?.hex
-        ? { hex: paint.hex, label: getTitle(paint), paintId: paint.id }
-        : null;
+      return paint?.hex ? createPaintTarget(paint, getTitle(paint)) : null;
     }
     case 'standard': {
       const standard = findStandard(standards, standardId);

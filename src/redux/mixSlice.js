@@ -1,5 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { isValidDropCount, THINNER_RATIOS } from '../utils/drops/dropLimits';
+import {
+  AMOUNT_UNITS,
+  isValidDropCount,
+  THINNER_RATIOS,
+} from '../utils/drops/dropLimits';
 import { distributePercents } from '../utils/ratios/distributePercents';
 import { isValidRatio } from '../utils/ratios/isValidRatio';
 import { MAX_PAINT_COUNT, MIN_PAINT_COUNT } from '../utils/ratios/ratioLimits';
@@ -33,8 +37,8 @@ export const mixSlice = createSlice({
   name: 'mix',
   initialState: {
     components: [
-      { catalogId: 'mr-hobby/sky-blue-mr-color', percent: 67 },
-      { catalogId: 'mr-hobby/neutral-gray-mr-color', percent: 33 },
+      { catalogId: 'tamiya/light-blue-acrylics-mini-flat', percent: 67 },
+      { catalogId: 'tamiya/dark-yellow-acrylics-mini-flat', percent: 33 },
     ],
     lockedIds: [],
     // The drag or run of taps in progress: {catalogId, startRatio}.
@@ -42,6 +46,7 @@ export const mixSlice = createSlice({
     // The custom color that this mix was opened from.
     customColorId: null,
     dropCount: 20,
+    amountUnit: 'drops',
     thinnerRatio: 0,
   },
   reducers: {
@@ -92,6 +97,9 @@ export const mixSlice = createSlice({
     setDropCount(state, { payload: dropCount }) {
       state.dropCount = dropCount;
     },
+    setAmountUnit(state, { payload: amountUnit }) {
+      state.amountUnit = amountUnit;
+    },
     setThinnerRatio(state, { payload: thinnerRatio }) {
       state.thinnerRatio = thinnerRatio;
     },
@@ -113,6 +121,7 @@ export const {
   restoreMix,
   detachCustomColor,
   setDropCount,
+  setAmountUnit,
   setThinnerRatio,
 } = mixSlice.actions;
 
@@ -135,6 +144,7 @@ const MIX_FIELDS = {
   adjustment: allowNull(adjustment => isValidRatio(adjustment?.startRatio)),
   customColorId: allowNull(isString),
   dropCount: isValidDropCount,
+  amountUnit: requireOneOf(AMOUNT_UNITS),
   thinnerRatio: requireOneOf(THINNER_RATIOS),
 };
 

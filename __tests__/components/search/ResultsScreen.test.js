@@ -179,3 +179,11 @@ test('Retry repeats a search that failed', async () => {
 
   expect(await findDisplayedRecipes()).toHaveLength(1);
 });
+
+test('an owned bottle that is already close is shown first', async () => {
+  await renderResults({ options: { colorText: '0150A0' } });
+
+  expect(
+    await screen.findByRole('heading', { name: 'You own a close match' }),
+  ).toBeOnTheScreen();
+});

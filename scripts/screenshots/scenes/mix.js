@@ -60,12 +60,13 @@ export const scenes = [
   {
     name: 'mix-percent-error',
     query: 'data=empty',
-    prepare: ({ page }) => getSlotControl(page, 'textbox', 'C34').fill('120'),
+    prepare: ({ page }) => getSlotControl(page, 'textbox', 'XF-23').fill('120'),
   },
   {
     name: 'mix-slot-menu',
     query: 'data=empty',
-    prepare: ({ page }) => getSlotControl(page, 'button', 'C34').last().click(),
+    prepare: ({ page }) =>
+      getSlotControl(page, 'button', 'XF-23').last().click(),
   },
   {
     name: 'mix-parts',

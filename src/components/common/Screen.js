@@ -9,6 +9,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { useTheme } from '../../hooks/useTheme';
 import { SCREEN_MARGIN, SPACING } from '../../utils/theme';
 import { ScreenHeader } from './ScreenHeader';
+import { ToastOutlet } from './ToastOutlet';
 
 /**
  * The frame of every screen: safe areas, keyboard avoidance, header, body and pinned `footer`.
@@ -37,16 +38,19 @@ export function Screen({
         {Boolean(title || dismiss) && (
           <ScreenHeader title={title} dismiss={dismiss} actions={actions} />
         )}
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.body, styles.scrollingBody]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.body, styles.screen]}>{children}</View>
-        )}
+        <View style={styles.screen}>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.body, styles.scrollingBody]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.body, styles.screen]}>{children}</View>
+          )}
+          <ToastOutlet />
+        </View>
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>

@@ -3,7 +3,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../utils/theme';
 import { AppText } from './AppText';
@@ -15,7 +14,6 @@ const ENTER_DURATION_MS = 180;
 
 export function Toast({ message, tone = 'success', action, onDismiss }) {
   const { colors } = useTheme();
-  useAnnouncement(message);
 
   function handleActionPress() {
     onDismiss();

@@ -1,21 +1,16 @@
 import { useEffect, useMemo, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
-import { ToastContext } from '../../hooks/useToast';
-import { SCREEN_MARGIN } from '../../utils/theme';
-import { Toast } from './Toast';
+import { CurrentToastContext, ToastContext } from '../../hooks/useToast';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
-// Clears both the tab bar and a screen's footer button.
-const BOTTOM_OFFSET = 80;
 
-/** Shows the latest toast requested through useToast. */
+/** Holds the latest toast requested through useToast. The focused screen's ToastOutlet shows it. */
 export function ToastProvider({ children }) {
   const { haptics } = useServices();
-  const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
+  useAnnouncement(toast?.message);
 
   const toastControl = useMemo(
     () => ({
@@ -25,6 +20,7 @@ export function ToastProvider({ children }) {
         }
         setToast(request);
       },
+      hideToast: () => setToast(null),
     }),
     [haptics],
   );
@@ -37,34 +33,13 @@ export function ToastProvider({ children }) {
       toast.action || toast.tone === 'error'
         ? LONG_DURATION_MS
         : SHORT_DURATION_MS;
-    const timeoutId = setTimeout(() => setToast(null), durationMs);
+    const timeoutId = setTimeout(toastControl.hideToast, durationMs);
     return () => clearTimeout(timeoutId);
-  }, [toast]);
+  }, [toast, toastControl]);
 
   return (
     <ToastContext value={toastControl}>
-      {children}
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[StyleSheet.absoluteFill, styles.layer]}
-      >
-        {toast && (
-          <View
-            style={[styles.position, { marginBottom: bottom + BOTTOM_OFFSET }]}
-          >
-            <Toast
-              key={toast.message}
-              {...toast}
-              onDismiss={() => setToast(null)}
-            />
-          </View>
-        )}
-      </KeyboardAvoidingView>
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
     </ToastContext>
   );
 }
-
-const styles = StyleSheet.create({
-  layer: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  position: { marginHorizontal: SCREEN_MARGIN },
-});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useMixGetter, useMixSelector } from '../../hooks/useMixSelector';
 import { useOpenResults } from '../../hooks/useOpenResults';
+import { getMixAppearance } from '../../utils/ratios/resolveMix';
 import { Button } from '../common/Button';
 
 export function MakeWithMyPaintsButton() {
@@ -10,6 +11,14 @@ export function MakeWithMyPaintsButton() {
   const getMix = useMixGetter();
   const openResults = useOpenResults();
   const hasColor = useMixSelector(({ hex }) => hex !== null);
+
+  function searchOwnedPaints() {
+    const mix = getMix();
+    openResults(
+      { hex: mix.hex, isMetallic: getMixAppearance(mix) === 'metallic' },
+      { isOwnedOnly: true },
+    );
+  }
 
   return (
     <Button
@@ -20,7 +29,7 @@ export function MakeWithMyPaintsButton() {
       // Blurring a percent field applies the number typed in it.
       onPressIn={Keyboard.dismiss}
 
-      onPress={() => openResults({ hex: getMix().hex }, { isOwnedOnly: true })}
+      onPress={searchOwnedPaints}
     />
   );
 }

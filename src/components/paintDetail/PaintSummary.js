@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenResults } from '../../hooks/useOpenResults';
 import { usePaintLabels } from '../../hooks/usePaintLabels';
+import { createPaintTarget } from '../../utils/search/createPaintTarget';
 import { FONTS, SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -16,7 +17,7 @@ export function PaintSummary({ paint }) {
   const { t } = useTranslation();
   const { getName, getTitle } = usePaintLabels();
   const openResults = useOpenResults();
-  const { id, hex, code, maker, range, solvent, finish, colorFamily } = paint;
+  const { hex, code, maker, range, solvent, finish, colorFamily } = paint;
 
   const isColorless = !hex && colorFamily === 'clear';
   const missingColor = isColorless
@@ -25,7 +26,7 @@ export function PaintSummary({ paint }) {
   const recipeAction = hex && {
     label: t('paintDetail.findRecipe'),
     icon: Pipette,
-    onPress: () => openResults({ hex, label: getTitle(paint), paintId: id }),
+    onPress: () => openResults(createPaintTarget(paint, getTitle(paint))),
   };
   const origin = [
     maker,

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useCatalog } from '../../hooks/useCatalog';
-import { getPaintAppearance } from '../../utils/catalog/getPaintAppearance';
 import { truncateText } from '../../utils/input/truncateText';
 import { MAX_NAME_LENGTH } from '../../utils/records/limits';
 import { AppText } from '../common/AppText';
@@ -12,10 +10,9 @@ import { RecipeCard } from './RecipeCard';
 
 export function RecipeList({ target, poolOptions, search, onRepeat }) {
   const { t } = useTranslation();
-  const targetPaint = useCatalog().getPaint(target.paintId);
+
   const [colorToSave, setColorToSave] = useState(null);
-  const isMetallicTarget =
-    Boolean(targetPaint) && getPaintAppearance(targetPaint) === 'metallic';
+
   useAnnouncement(t('results.recipeCount', { count: search.recipes.length }));
 
   return (
@@ -29,7 +26,7 @@ export function RecipeList({ target, poolOptions, search, onRepeat }) {
           action={{ label: t('results.searchAgain'), onPress: onRepeat }}
         />
       )}
-      {isMetallicTarget && <Banner message={t('results.metallicTarget')} />}
+      {target.isMetallic && <Banner message={t('results.metallicTarget')} />}
       {search.recipes.map(recipe => (
         <RecipeCard
           key={recipe.components.map(({ catalogId }) => catalogId).join()}

@@ -1,15 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecipeSearch } from '../../hooks/useRecipeSearch';
-import { DEFAULT_POOL_OPTIONS } from '../../utils/search/selectPaintPool';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
-import { BottleMatches } from './BottleMatches';
-import { NoRecipeState } from './NoRecipeState';
-import { RecipeList } from './RecipeList';
 import { SearchProgress } from './SearchProgress';
+import { SearchResults } from './SearchResults';
 
 function SearchOutcome({ target, poolOptions }) {
   const { t } = useTranslation();
@@ -38,25 +34,18 @@ function SearchOutcome({ target, poolOptions }) {
       </EmptyState>
     );
   }
-  const outcomeProps = { target, poolOptions, search, onRepeat: repeatSearch };
   return (
-    <>
-      {search.recipes.length > 0 ? (
-        <RecipeList {...outcomeProps} />
-      ) : (
-        <NoRecipeState {...outcomeProps} />
-      )}
-      <BottleMatches target={target} pool={search.pool} />
-    </>
+    <SearchResults
+      target={target}
+      poolOptions={poolOptions}
+      search={search}
+      onRepeat={repeatSearch}
+    />
   );
 }
 
 export function ResultsScreen({ route }) {
-  const { target, options } = route.params;
-  const poolOptions = useMemo(
-    () => ({ ...DEFAULT_POOL_OPTIONS, ...options }),
-    [options],
-  );
+  const { target, poolOptions } = route.params;
 
   return (
     <Screen title={target.label ?? target.hex} dismiss="back">

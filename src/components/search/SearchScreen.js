@@ -2,7 +2,6 @@ import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { useOpenResults } from '../../hooks/useOpenResults';
 import { useSearchTarget } from '../../hooks/useSearchTarget';
 import {
   selectSearchOptions,
@@ -16,10 +15,10 @@ import { ColorEntryTarget } from './ColorEntryTarget';
 import { ChosenTarget } from './ChosenTarget';
 import { SearchOptionsCard } from './SearchOptionsCard';
 
-export function SearchScreen() {
+export function SearchScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const openResults = useOpenResults();
+
   const target = useSearchTarget();
   const { targetKind, paintTypes, makers, isOwnedOnly } =
     useSelector(selectSearchOptions);
@@ -28,7 +27,10 @@ export function SearchScreen() {
   function startSearch() {
     if (canSearch) {
       Keyboard.dismiss();
-      openResults(target, { paintTypes, makers, isOwnedOnly });
+      navigation.navigate('Results', {
+        target,
+        poolOptions: { paintTypes, makers, isOwnedOnly },
+      });
     }
   }
 

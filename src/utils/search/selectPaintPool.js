@@ -12,6 +12,16 @@ export const DEFAULT_POOL_OPTIONS = {
   isOwnedOnly: false,
 };
 
+/** Returns the default options, with metallics added for a metallic target. */
+export function createPoolOptions({ isMetallic }, isOwnedOnly) {
+  const { paintTypes } = DEFAULT_POOL_OPTIONS;
+  return {
+    ...DEFAULT_POOL_OPTIONS,
+    paintTypes: isMetallic ? [...paintTypes, 'metallic'] : paintTypes,
+    isOwnedOnly,
+  };
+}
+
 /**
  * Selects the paints that a recipe may use.
  * @param {object[]} paints Catalog and user paints.

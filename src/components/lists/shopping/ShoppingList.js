@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useSortedShoppingIds } from '../../../hooks/useSortedShoppingIds';
 import { RecordList } from '../RecordList';
-import { MarkCheckedBoughtButton } from './MarkCheckedBoughtButton';
 import { ShoppingEmptyState } from './ShoppingEmptyState';
 import { ShoppingRow } from './ShoppingRow';
 
@@ -17,24 +15,17 @@ export function ShoppingList() {
   }
 
   return (
-    <View style={styles.container}>
-      <RecordList
-        records={catalogIds}
-        limitName="shoppingItems"
-        getKey={getCatalogId}
-        renderRecord={catalogId => (
-          <ShoppingRow
-            catalogId={catalogId}
-            expandedItemId={expandedItemId}
-            onExpand={setExpandedItemId}
-          />
-        )}
-      />
-      <MarkCheckedBoughtButton />
-    </View>
+    <RecordList
+      records={catalogIds}
+      limitName="shoppingItems"
+      getKey={getCatalogId}
+      renderRecord={catalogId => (
+        <ShoppingRow
+          catalogId={catalogId}
+          expandedItemId={expandedItemId}
+          onExpand={setExpandedItemId}
+        />
+      )}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-});
