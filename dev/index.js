@@ -10,6 +10,9 @@ TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
 cancelClickAfterDrag();
 
+// The browser selects Han glyph shapes by the document's language.
+document.documentElement.lang = navigator.language;
+
 const query = new URLSearchParams(location.search);
 if (query.has('textScale')) {
   emulateTextScale(Number(query.get('textScale')));

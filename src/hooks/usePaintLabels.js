@@ -18,19 +18,24 @@ export function usePaintLabels() {
       return [paint?.code, getName(paint)].filter(Boolean).join(' ');
     }
 
-    /** "Mr. Color · Lacquer" */
-    function getSubtitle(paint) {
+    /** ["Mr. Color", "Lacquer"] */
+    function getSubtitleParts(paint) {
       if (!paint) {
-        return t('paint.unknownDescription');
+        return [t('paint.unknownDescription')];
       }
       const kind = paint.solvent
         ? t(`paint.solvent.${paint.solvent}`)
         : t(`paint.category.${paint.category}`);
       // Acrysion is both a brand and a solvent.
       const labels = new Set([getBrandLabel(paint), kind]);
-      return Array.from(labels).filter(Boolean).join(' · ');
+      return Array.from(labels).filter(Boolean);
     }
 
-    return { getName, getTitle, getSubtitle };
+    /** "Mr. Color · Lacquer" */
+    function getSubtitle(paint) {
+      return getSubtitleParts(paint).join(' · ');
+    }
+
+    return { getName, getTitle, getSubtitleParts, getSubtitle };
   }, [language, t]);
 }

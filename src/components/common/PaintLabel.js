@@ -8,11 +8,13 @@ import { AppText } from './AppText';
  * `status` (`{label, color}`), which defaults to "Owned" when `isOwned`.
  */
 export function PaintLabel({ paint, subtitle, isOwned = false, status }) {
-  const { getName, getSubtitle } = usePaintLabels();
   const { t } = useTranslation();
+  const { getName, getSubtitleParts } = usePaintLabels();
   const prefix =
     status || (isOwned && { label: t('paint.owned'), color: 'success' });
+  const parts = subtitle ? [subtitle] : getSubtitleParts(paint);
 
+  // Each part is its own text, so that a line breaks between parts and not inside a CJK word.
   return (
     <View style={styles.label}>
       <AppText numberOfLines={3}>
@@ -21,19 +23,32 @@ export function PaintLabel({ paint, subtitle, isOwned = false, status }) {
         )}
         {getName(paint)}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
+      <View style={styles.parts}>
         {prefix && (
-          <AppText variant="captionStrong" color={prefix.color}>
-            {prefix.label}
+          <AppText variant="caption" color="textSecondary" style={styles.part}>
+            <AppText variant="captionStrong" color={prefix.color}>
+              {prefix.label}
+            </AppText>
+            {' · '}
           </AppText>
         )}
-        {prefix && ' · '}
-        {subtitle ?? getSubtitle(paint)}
-      </AppText>
+        {parts.map((part, index) => (
+          <AppText
+            key={index}
+            variant="caption"
+            color="textSecondary"
+            style={styles.part}
+          >
+            {index < parts.length - 1 ? `${part} · ` : part}
+          </AppText>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   label: { flex: 1 },
+  parts: { flexDirection: 'row', flexWrap: 'wrap' },
+  part: { flexShrink: 1 },
 });
