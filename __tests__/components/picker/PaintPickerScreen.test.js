@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createOwnedPaint,
+  createShoppingItem,
   listPaintIds,
 } from '../../../dev/sampleData/createRecords';
 import { PAINT_IDS } from '../../../dev/sampleData/paintIds';
@@ -47,6 +48,35 @@ describe('multi-select', () => {
     expect(
       screen.queryByRole('checkbox', { name: /^XF-/, checked: false }),
     ).not.toBeOnTheScreen();
+  });
+
+  test('Select all shown skips a paint that is in My Paints', async () => {
+    const { press } = await openMultiplePicker({
+      state: { ownedPaints: [createOwnedPaint(XF1)] },
+    });
+
+    typeQuery('tamiya acrylic xf1');
+    await press('Select all shown');
+
+    expect(screen.getByRole('checkbox', { name: /^XF-1 / })).not.toBeChecked();
+    expect(screen.getByRole('checkbox', { name: /^XF-10 / })).toBeChecked();
+  });
+
+  test('Select all shown for the shopping list skips only its own paints', async () => {
+    const { press, user } = await renderApp({
+      tab: 'Lists',
+      state: {
+        ownedPaints: [createOwnedPaint(C1), createOwnedPaint(C2)],
+        shoppingItems: [createShoppingItem(C1)],
+      },
+    });
+    await press('Add to shopping list');
+
+    await user.press(screen.getByLabelText('Owned'));
+    await press('Select all shown');
+
+    expect(screen.getByRole('checkbox', { name: /^C1 / })).not.toBeChecked();
+    expect(screen.getByRole('checkbox', { name: /^C2 / })).toBeChecked();
   });
 
   test('does not offer to select the whole catalog', async () => {

@@ -1,21 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { selectOwnedPaints } from '../../redux/ownedPaintsSlice';
 import { selectIsPremium } from '../../redux/purchaseSlice';
-import { selectShoppingItems } from '../../redux/shoppingItemsSlice';
+import { selectListedRecords } from '../../redux/selectListedRecords';
 import { FREE_LIMITS } from '../../utils/records/limits';
 import { AppText } from '../common/AppText';
-
-const RECORD_SELECTORS = {
-  ownedPaints: selectOwnedPaints,
-  shoppingItems: selectShoppingItems,
-};
 
 /** Shows a free user how many distinct paints they would have after adding selectedIds. */
 export function FreeLimitCount({ limitName, selectedIds }) {
   const { t } = useTranslation();
   const isPremium = useSelector(selectIsPremium);
-  const records = useSelector(RECORD_SELECTORS[limitName]);
+  const records = useSelector(state => selectListedRecords(state, limitName));
   if (isPremium) {
     return null;
   }

@@ -78,8 +78,9 @@ export function PaintBrowser({
           viewKey={JSON.stringify([deferredQuery, filters])}
           header={
             <ResultSummary
+              request={request}
               results={results}
-              selection={request.isBulkEntry ? selection : undefined}
+              selection={selection}
               isNarrowed={isFiltered || deferredQuery.trim() !== ''}
             />
           }

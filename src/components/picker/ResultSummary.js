@@ -2,33 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
-import { Touchable } from '../common/Touchable';
+import { BulkActionButton } from './BulkActionButton';
 
-// Selecting the whole catalog is never intended, so the results must be narrowed first.
-function getBulkAction(results, selection, isNarrowed) {
-  const { selectedIds, setPaintsSelected, clearSelection } = selection;
-  if (!isNarrowed) {
-    return (
-      selectedIds.size > 0 && {
-        labelKey: 'picker.clearSelection',
-        onPress: clearSelection,
-      }
-    );
-  }
-  const isAllSelected = results.every(({ id }) => selectedIds.has(id));
-  return {
-    labelKey: isAllSelected ? 'picker.deselectAll' : 'picker.selectAll',
-    onPress: () => setPaintsSelected(results, !isAllSelected),
-  };
-}
-
-/** The result count and, in multi-select, the action that applies to all results. */
-export function ResultSummary({ results, selection, isNarrowed }) {
+/** The result count and, in bulk entry, the action that applies to all results. */
+export function ResultSummary({ request, results, selection, isNarrowed }) {
   const { t } = useTranslation();
-  const action = selection && getBulkAction(results, selection, isNarrowed);
+  const { isBulkEntry, limitName } = request;
 
   return (
-    <View style={[styles.summary, selection && styles.touchRow]}>
+    <View style={[styles.summary, isBulkEntry && styles.touchRow]}>
       <AppText
         variant="caption"
         color="textSecondary"
@@ -37,13 +19,13 @@ export function ResultSummary({ results, selection, isNarrowed }) {
       >
         {t('picker.resultCount', { count: results.length })}
       </AppText>
-      {action && (
-        <Touchable
-          onPress={action.onPress}
-          style={[styles.action, styles.touchRow]}
-        >
-          <AppText variant="captionStrong">{t(action.labelKey)}</AppText>
-        </Touchable>
+      {isBulkEntry && (
+        <BulkActionButton
+          results={results}
+          selection={selection}
+          limitName={limitName}
+          isNarrowed={isNarrowed}
+        />
       )}
     </View>
   );
@@ -58,6 +40,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   count: { paddingVertical: SPACING.sm },
-  action: { justifyContent: 'center', paddingLeft: SPACING.md },
   touchRow: { minHeight: MIN_TOUCH_SIZE },
 });
