@@ -3,6 +3,7 @@ import { createTimestamp } from '../utils/records/createTimestamp';
 import { createUuid } from '../utils/records/createUuid';
 import { removeRecords, reviseRecord } from '../utils/records/editRecords';
 import { createPlainReducer } from './createPlainReducer';
+import { updateUserPaint } from './userPaintsSlice';
 
 export const createCustomColor = createAction(
   'customColors/create',
@@ -41,6 +42,12 @@ export const customColorsReducer = createPlainReducer([], {
       : [...colors, newColor],
   [updateCustomColor.type]: (colors, { id, changes }) =>
     reviseRecord(colors, id, changes),
+  [updateUserPaint.type]: (colors, { changes: { updatedAt }, remixedColors }) =>
+    remixedColors.reduce(
+      (nextColors, { id, hex, deltaE }) =>
+        reviseRecord(nextColors, id, { hex, deltaE, updatedAt }),
+      colors,
+    ),
   [deleteCustomColor.type]: (colors, id) =>
     removeRecords(colors, color => color.id === id),
 });

@@ -3,10 +3,15 @@ import { createTimestamp } from '../utils/records/createTimestamp';
 import { reviseRecord } from '../utils/records/editRecords';
 import { createPlainReducer } from './createPlainReducer';
 
+/** `remixedColors`, a result of remixCustomColors, updates the custom colors in the same write. */
 export const updateUserPaint = createAction(
   'userPaints/update',
-  ({ id, changes }) => ({
-    payload: { id, changes: { ...changes, updatedAt: createTimestamp() } },
+  ({ id, changes, remixedColors = [] }) => ({
+    payload: {
+      id,
+      changes: { ...changes, updatedAt: createTimestamp() },
+      remixedColors,
+    },
   }),
 );
 

@@ -3,6 +3,8 @@ import {
   createOwnedPaint,
   createUserPaintRecord,
 } from '../../../dev/sampleData/createRecords';
+import { PAINT_IDS } from '../../../dev/sampleData/paintIds';
+import { buildCustomColor } from '../../support/buildRecords';
 import { renderApp } from '../../support/renderApp';
 
 function fillField(label, text) {
@@ -24,6 +26,14 @@ async function openUserPaint() {
     state: {
       userPaints: [userPaint],
       ownedPaints: [createOwnedPaint(userPaint.id)],
+      customColors: [
+        buildCustomColor('color', {
+          components: [
+            { catalogId: userPaint.id, percent: 50 },
+            { catalogId: PAINT_IDS.C1, percent: 50 },
+          ],
+        }),
+      ],
     },
   });
   await app.press(/^Decanted grey/);
@@ -98,6 +108,29 @@ test('shows an edit in Paint Detail', async () => {
   expect(
     screen.getByRole('heading', { name: 'Primer grey' }),
   ).toBeOnTheScreen();
+});
+
+test('a new color updates the custom colors that use the paint', async () => {
+  const { press, services, readStoredState } = await openUserPaint();
+  const { hex } = services.catalog.getPaint(PAINT_IDS.C1);
+  await press('Edit paint');
+
+  fillField('Color', hex);
+  await press('Save');
+
+  expect((await readStoredState()).customColors).toMatchObject([{ hex }]);
+});
+
+test('Undo reverts the paint and its custom colors', async () => {
+  const { press, readStoredState } = await openUserPaint();
+  const { userPaints, customColors } = await readStoredState();
+  await press('Edit paint');
+  fillField('Color', '#102030');
+  await press('Save');
+
+  await press('Undo');
+
+  expect(await readStoredState()).toMatchObject({ userPaints, customColors });
 });
 
 test('deletes a user paint after confirmation', async () => {
