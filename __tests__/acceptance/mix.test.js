@@ -38,7 +38,10 @@ test('acceptance check 4: 20 drops at 50/50 are 10 drops and 0.50 ml of each pai
   const { press, user } = await renderMix({ [C1]: 50, [C2]: 50 });
 
   await press('Drops');
-  await user.paste(await screen.findByLabelText('Total drops'), '20');
+  await user.paste(
+    await screen.findByLabelText('Paint before thinner (drops)'),
+    '20',
+  );
 
   expect(screen.getAllByText('10 drops')).toHaveLength(2);
   expect(screen.getAllByText('0.50 ml')).toHaveLength(2);

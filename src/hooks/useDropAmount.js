@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectMix, setDropCount } from '../redux/mixSlice';
+import { selectMix, setAmountUnit, setDropCount } from '../redux/mixSlice';
 import { selectSettings } from '../redux/settingsSlice';
 import { formatAmount, parseAmount } from '../utils/drops/amounts';
 
@@ -8,8 +8,8 @@ import { formatAmount, parseAmount } from '../utils/drops/amounts';
 export function useDropAmount() {
   const dispatch = useDispatch();
   const dropCount = useSelector(state => selectMix(state).dropCount);
+  const unit = useSelector(state => selectMix(state).amountUnit);
   const { dropMl } = useSelector(selectSettings);
-  const [unit, setUnit] = useState('drops');
   const [draftText, setDraftText] = useState(null);
   const format = { unit, dropMl };
   const text = draftText ?? formatAmount(dropCount, format);
@@ -30,7 +30,7 @@ export function useDropAmount() {
 
   function changeUnit(nextUnit) {
     setDraftText(null);
-    setUnit(nextUnit);
+    dispatch(setAmountUnit(nextUnit));
   }
 
   return {

@@ -25,6 +25,10 @@ const slicesReducer = combineReducers({
   inventoryView: inventoryViewSlice.reducer,
 });
 
+export const INITIAL_INTERFACE_STATE = slicesReducer(undefined, {
+  type: 'interface/initialize',
+});
+
 /** @param interfaceState The INTERFACE_KEYS of the state. */
 export function interfaceReducer(interfaceState, action) {
   return slicesReducer(

@@ -7,7 +7,7 @@ const { C1, C2, C5 } = PAINT_IDS;
 async function openDrops(percentsById, options) {
   const app = await renderMix(percentsById, options);
   await app.press('Drops');
-  await screen.findByLabelText('Total drops');
+  await screen.findByLabelText('Paint before thinner (drops)');
   return app;
 }
 
@@ -18,10 +18,22 @@ test('converts an amount in ml with the drop volume from Settings', async () => 
   );
 
   await press('ml', 'radio');
-  await user.paste(screen.getByLabelText('Total ml'), '1,2');
+  await user.paste(screen.getByLabelText('Paint before thinner (ml)'), '1,2');
 
   expect(screen.getByText('9 drops')).toBeOnTheScreen();
   expect(screen.getByText('0.90 ml')).toBeOnTheScreen();
+});
+
+test('remembers the unit after a restart', async () => {
+  const { press, restartApp } = await openDrops({ [C1]: 75, [C2]: 25 });
+  await press('ml', 'radio');
+
+  await restartApp();
+  await press('Drops');
+
+  expect(
+    await screen.findByText('Paint before thinner (ml)'),
+  ).toBeOnTheScreen();
 });
 
 test('adds a row for thinner and counts it in the total', async () => {
@@ -53,7 +65,10 @@ test('offers a total that removes the rounding warning', async () => {
 test('an invalid count shows the valid range and hides the results', async () => {
   const { user } = await openDrops({ [C1]: 50, [C2]: 50 });
 
-  await user.paste(screen.getByLabelText('Total drops'), '1000');
+  await user.paste(
+    screen.getByLabelText('Paint before thinner (drops)'),
+    '1000',
+  );
 
   expect(screen.getByRole('alert')).toHaveTextContent(/from 2 to 999/);
   expect(screen.queryByText(/in the cup/)).toBeNull();

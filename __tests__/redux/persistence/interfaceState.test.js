@@ -68,3 +68,12 @@ test.each([null, 7, [], { layout: 'grid', listSortKey: 'price' }])(
     expect(app.getState()).toEqual((await launchStore()).getState());
   },
 );
+
+test('a field that the stored value lacks takes its default', async () => {
+  const app = await launchStore({ inventoryView: { layout: 'grid' } });
+
+  expect(app.getState().inventoryView).toMatchObject({
+    layout: 'grid',
+    listSortKey: 'maker',
+  });
+});

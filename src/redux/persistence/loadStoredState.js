@@ -1,5 +1,10 @@
 import { isValidStoredValue } from '../../utils/records/validateRecords';
-import { INTERFACE_KEYS, INTERFACE_VALIDATORS } from '../interfaceReducer';
+import {
+  INITIAL_INTERFACE_STATE,
+  INTERFACE_KEYS,
+  INTERFACE_VALIDATORS,
+} from '../interfaceReducer';
+import { pickKeys } from '../pickKeys';
 import { INITIAL_RECORD_STATE, RECORD_KEYS } from '../recordsReducer';
 import { parseStoredJson } from './parseStoredJson';
 import { getStorageKey, STORAGE_VERSION, VERSION_KEY } from './storageKeys';
@@ -23,6 +28,15 @@ function parseRecordValue(stateKey, text) {
     : value;
 }
 
+// A field that was added after the value was written takes its default.
+function parseInterfaceValue(stateKey, text) {
+  const initialValue = INITIAL_INTERFACE_STATE[stateKey];
+  const value = parseStoredJson(text);
+  return isPlainObject(value)
+    ? pickKeys({ ...initialValue, ...value }, Object.keys(initialValue))
+    : value;
+}
+
 function parseEntries(rawEntries) {
   const state = {};
   for (const key of RECORD_KEYS) {
@@ -35,7 +49,7 @@ function parseEntries(rawEntries) {
     return { status: 'unreadable', rawEntries, unreadableKeys };
   }
   for (const key of INTERFACE_KEYS) {
-    const value = parseStoredJson(rawEntries[getStorageKey(key)]);
+    const value = parseInterfaceValue(key, rawEntries[getStorageKey(key)]);
     if (INTERFACE_VALIDATORS[key](value)) {
       state[key] = value;
     }

@@ -7,3 +7,5 @@ export const isValidDropCount = dropCount =>
 
 /** Parts of thinner for one part of paint. */
 export const THINNER_RATIOS = [0, 0.5, 1, 1.5, 2];
+
+export const AMOUNT_UNITS = ['drops', 'ml'];

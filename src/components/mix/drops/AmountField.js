@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatAmount } from '../../../utils/drops/amounts';
-import { DROP_COUNT_RANGE } from '../../../utils/drops/dropLimits';
+import {
+  AMOUNT_UNITS,
+  DROP_COUNT_RANGE,
+} from '../../../utils/drops/dropLimits';
 import { SPACING } from '../../../utils/theme';
 import { FieldError } from '../../common/FieldError';
+import { Section } from '../../common/Section';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { Stepper } from '../../common/Stepper';
 import { StepperInput } from '../StepperInput';
-
-const UNITS = ['drops', 'ml'];
 
 /** `amount` is the result of useDropAmount. The stepper moves one drop in either unit. */
 export function AmountField({ amount }) {
@@ -18,30 +20,35 @@ export function AmountField({ amount }) {
 
   return (
     <>
-      <View style={styles.row}>
-        <SegmentedControl
-          label={t('drops.unit')}
-          options={UNITS.map(value => ({ value, label: t(`drops.${value}`) }))}
-          value={unit}
-          onChange={amount.changeUnit}
-          style={styles.units}
-        />
-        <Stepper
-          {...DROP_COUNT_RANGE}
-          label={label}
-          value={dropCount}
-          onStep={delta => amount.changeDropCount(dropCount + delta)}
-        >
-          <StepperInput
-            aria-label={label}
-            digitCount={5}
-            isInvalid={isInvalid}
-            inputMode={unit === 'ml' ? 'decimal' : 'numeric'}
-            value={amount.text}
-            onChangeText={amount.changeText}
+      <Section title={label}>
+        <View style={styles.row}>
+          <SegmentedControl
+            label={t('drops.unit')}
+            options={AMOUNT_UNITS.map(value => ({
+              value,
+              label: t(`drops.${value}`),
+            }))}
+            value={unit}
+            onChange={amount.changeUnit}
+            style={styles.units}
           />
-        </Stepper>
-      </View>
+          <Stepper
+            {...DROP_COUNT_RANGE}
+            label={label}
+            value={dropCount}
+            onStep={delta => amount.changeDropCount(dropCount + delta)}
+          >
+            <StepperInput
+              aria-label={label}
+              digitCount={5}
+              isInvalid={isInvalid}
+              inputMode={unit === 'ml' ? 'decimal' : 'numeric'}
+              value={amount.text}
+              onChangeText={amount.changeText}
+            />
+          </Stepper>
+        </View>
+      </Section>
       {isInvalid && (
         <FieldError
           message={t(`drops.amountError.${unit}`, {
