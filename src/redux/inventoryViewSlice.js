@@ -6,12 +6,15 @@ import { findInvalidField } from '../utils/records/validateRecords';
 // Each layout remembers its own sort order.
 const SORT_FIELDS_BY_LAYOUT = { list: 'listSortKey', grid: 'gridSortKey' };
 
+export const SCAN_MODES = ['add', 'check'];
+
 export const inventoryViewSlice = createSlice({
   name: 'inventoryView',
   initialState: {
     layout: 'list',
     listSortKey: 'maker',
     gridSortKey: 'colorFamily',
+    scanMode: 'add',
   },
   reducers: {
     setInventoryLayout(state, { payload: layout }) {
@@ -20,20 +23,25 @@ export const inventoryViewSlice = createSlice({
     setInventorySortKey(state, { payload: sortKey }) {
       state[SORT_FIELDS_BY_LAYOUT[state.layout]] = sortKey;
     },
+    setScanMode(state, { payload: scanMode }) {
+      state.scanMode = scanMode;
+    },
   },
 });
 
-export const { setInventoryLayout, setInventorySortKey } =
+export const { setInventoryLayout, setInventorySortKey, setScanMode } =
   inventoryViewSlice.actions;
 
 export const selectInventoryLayout = state => state.inventoryView.layout;
 export const selectInventorySortKey = ({ inventoryView }) =>
   inventoryView[SORT_FIELDS_BY_LAYOUT[inventoryView.layout]];
+export const selectScanMode = state => state.inventoryView.scanMode;
 
 const INVENTORY_VIEW_FIELDS = {
   layout: requireOneOf(Object.keys(SORT_FIELDS_BY_LAYOUT)),
   listSortKey: requireOneOf(INVENTORY_SORT_KEYS),
   gridSortKey: requireOneOf(INVENTORY_SORT_KEYS),
+  scanMode: requireOneOf(SCAN_MODES),
 };
 
 export function isValidInventoryViewState(state) {

@@ -55,6 +55,9 @@ export const scenes = [
   createScene('check-not-owned', 'data=sample', app =>
     checkBarcode(app, getBarcode(PAINT_IDS.C117)),
   ),
+  createScene('check-similar', 'data=sample', app =>
+    checkBarcode(app, getBarcode('tamiya/flat-white-enamels-flat')),
+  ),
   createScene('check-unknown', 'data=sample', app =>
     checkBarcode(app, UNKNOWN_BARCODE),
   ),

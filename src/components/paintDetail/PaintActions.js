@@ -3,19 +3,16 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useCommitChange } from '../../hooks/useCommitChange';
+import { useAddToShoppingList } from '../../hooks/useAddToShoppingList';
 import { useOpenInMix } from '../../hooks/useOpenInMix';
-import {
-  addShoppingItems,
-  selectShoppingItems,
-} from '../../redux/shoppingItemsSlice';
+import { selectShoppingItems } from '../../redux/shoppingItemsSlice';
 import { SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 
 export function PaintActions({ paint }) {
   const { t } = useTranslation();
-  const commitChange = useCommitChange();
+  const addToShoppingList = useAddToShoppingList();
   const { openPaint } = useOpenInMix();
   const shoppingItem = useSelector(state =>
     selectShoppingItems(state).find(({ catalogId }) => catalogId === paint.id),
@@ -29,13 +26,6 @@ export function PaintActions({ paint }) {
         ? t('paintDetail.needsSolvent')
         : t('paintDetail.notMixable')),
   ].filter(Boolean);
-
-  function addToShoppingList() {
-    commitChange(
-      addShoppingItems({ catalogIds: [paint.id], source: 'manual' }),
-      { message: t('paintDetail.addedToList'), canUndo: true },
-    );
-  }
 
   return (
     <View style={styles.actions}>
@@ -52,7 +42,7 @@ export function PaintActions({ paint }) {
           label={t('paintDetail.addToList')}
           icon={ShoppingCart}
           variant="secondary"
-          onPress={addToShoppingList}
+          onPress={() => addToShoppingList(paint.id)}
           style={styles.button}
         />
       </View>

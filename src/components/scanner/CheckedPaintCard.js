@@ -5,12 +5,14 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useAddToShoppingList } from '../../hooks/useAddToShoppingList';
 import { usePaintLabels } from '../../hooks/usePaintLabels';
 import { selectOwnedPaint } from '../../redux/ownedPaintsSlice';
 import { selectShoppingItems } from '../../redux/shoppingItemsSlice';
 import { SPACING } from '../../utils/theme';
 import { Badge } from '../common/Badge';
 import { PaintRow } from '../common/PaintRow';
+import { ClosestOwnedPaint } from './ClosestOwnedPaint';
 import { ScanCard } from './ScanCard';
 
 const APPEARANCE_BY_OWNERSHIP = {
@@ -29,12 +31,14 @@ function getOwnership(ownedPaint) {
 export function CheckedPaintCard({ paint }) {
   const { t } = useTranslation();
   const { getTitle } = usePaintLabels();
+  const addToShoppingList = useAddToShoppingList();
   const ownedPaint = useSelector(state => selectOwnedPaint(state, paint.id));
   const shoppingItem = useSelector(state =>
     selectShoppingItems(state).find(item => item.catalogId === paint.id),
   );
 
   const ownership = getOwnership(ownedPaint);
+  const isMissing = ownership !== 'owned';
   const status = t(`scanner.checked.${ownership}`, {
     count: ownedPaint?.quantity,
   });
@@ -46,6 +50,13 @@ export function CheckedPaintCard({ paint }) {
     <ScanCard
       {...APPEARANCE_BY_OWNERSHIP[ownership]}
       status={status}
+      action={
+        isMissing &&
+        !shoppingItem && {
+          label: t('paintDetail.addToList'),
+          onPress: () => addToShoppingList(paint.id),
+        }
+      }
       announcement={t('scanner.checked.announcement', {
         paint: getTitle(paint),
         status,
@@ -60,6 +71,7 @@ export function CheckedPaintCard({ paint }) {
           label={shoppingStatus}
         />
       </View>
+      {isMissing && paint.hex !== null && <ClosestOwnedPaint paint={paint} />}
     </ScanCard>
   );
 }

@@ -2,9 +2,15 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
 import { useBarcodeReader } from '../../hooks/useBarcodeReader';
 import { useCamera } from '../../hooks/useCamera';
 import { useScanSession } from '../../hooks/useScanSession';
+import {
+  SCAN_MODES,
+  selectScanMode,
+  setScanMode,
+} from '../../redux/inventoryViewSlice';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
@@ -15,13 +21,12 @@ import { CameraUnavailableState } from './CameraUnavailableState';
 import { ScanResult } from './ScanResult';
 import { Viewfinder } from './Viewfinder';
 
-const MODES = ['add', 'check'];
-
 export function ScannerScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const [mode, setMode] = useState('add');
+  const dispatch = useDispatch();
+  const mode = useSelector(selectScanMode);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const camera = useCamera({ isRequired: true });
   const session = useScanSession(mode);
@@ -67,12 +72,12 @@ export function ScannerScreen() {
           <>
             <SegmentedControl
               label={t('scanner.modeLabel')}
-              options={MODES.map(value => ({
+              options={SCAN_MODES.map(value => ({
                 value,
                 label: t(`scanner.mode.${value}`),
               }))}
               value={mode}
-              onChange={setMode}
+              onChange={nextMode => dispatch(setScanMode(nextMode))}
             />
             <Viewfinder
               camera={camera}
