@@ -1,4 +1,5 @@
 import { COLOR_FAMILY_KEYWORDS } from '../catalog/lookup/keywords';
+import { translateKoreanName } from './translateKoreanName';
 
 // Hasegawa and Bandai print a Mr. Color number without its C, often after the Aqueous code: H1[1].
 const BOXED_NUMBER = /^(H ?\d+)? ?\[(\d+)\]/i;
@@ -6,6 +7,8 @@ const BARE_NUMBER = /^\d+(?![\d.])/;
 const LEADING_CODE = /^[a-z]{1,3}[-ー ]?\d+/i;
 // Revell prints a name, often in German, then the finish and the number.
 const REVELL_LABEL = /\S \S*(?:matt|gloss|glänzend|metallic) (\d+)$/i;
+// Chinese manuals shorten 中性灰 (Neutral Gray) to 中灰, which is also the name of a Medium Grey.
+const SHORT_NEUTRAL_GRAY = /^中灰色?$/;
 
 // Each pair is a spelling in manuals and forums, and its replacement in the catalog.
 const SPELLINGS = [
@@ -21,6 +24,9 @@ export function listQueries(paintText) {
   const boxedNumber = BOXED_NUMBER.exec(paintText);
   if (boxedNumber) {
     return [`C${boxedNumber[2]}`, boxedNumber[1]].filter(Boolean);
+  }
+  if (SHORT_NEUTRAL_GRAY.test(paintText)) {
+    return ['中性灰', '中灰'];
   }
   const query = SPELLINGS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
@@ -39,8 +45,11 @@ export function getFallbackQuery(paintText) {
   if (revellLabel) {
     return `Revell ${revellLabel[1]}`;
   }
-  // The catalog has no Korean names, so a basic color word is translated to English.
-  return Object.keys(COLOR_FAMILY_KEYWORDS).find(colorFamily =>
-    COLOR_FAMILY_KEYWORDS[colorFamily].split(' ').includes(paintText),
+  // The catalog has no Korean names, and lacks some basic color words of other languages.
+  return (
+    translateKoreanName(paintText) ??
+    Object.keys(COLOR_FAMILY_KEYWORDS).find(colorFamily =>
+      COLOR_FAMILY_KEYWORDS[colorFamily].split(' ').includes(paintText),
+    )
   );
 }

@@ -1,7 +1,8 @@
 import { isCompleteTerm, parseTerm } from './parseTerm';
 
-// A comma between two digits is a decimal comma.
-const SEPARATOR = /[+;、\n]|,(?!\d)|(?<!\d),| and /;
+// A comma between two digits is a decimal comma, unless a numeric code follows: ",70.951" or ":2,34:1".
+const SEPARATOR =
+  /[+;、\n]|,(?!\d)|(?<!\d),|,(?=\d+\.\d)|,(?<=:\d+,)(?=\d+:)| and /;
 // These also occur inside a paint's label, so they separate only two complete terms.
 const OPTIONAL_SEPARATOR = / ?[/&・] ?| (?:to |with )?/g;
 
