@@ -79,6 +79,45 @@ test('ignores the free limits, and premium in the file', async () => {
   expect(purchase.premium).toBe(false);
 });
 
+describe('above the free limits', () => {
+  const text = editBackupText(file => {
+    file.ownedPaints = listPaintIds(31).map(id => createOwnedPaint(id));
+  });
+
+  async function importRecords(options) {
+    const app = await renderImport(text, options);
+    await app.press('Import and replace');
+    await screen.findByText('Backup imported');
+    return app;
+  }
+
+  test('tells a free user that everything was kept', async () => {
+    await importRecords();
+
+    expect(screen.getByText(/^Everything imported was kept/)).toBeOnTheScreen();
+  });
+
+  test('restores a purchase from the summary', async () => {
+    const { press, services } = await importRecords();
+    services.billing.account.purchase = {
+      purchaseId: 'purchase-1',
+      status: 'purchased',
+    };
+
+    await press('Restore purchase');
+
+    expect(
+      await screen.findByText('Your purchase is restored.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('shows no notice to a premium user', async () => {
+    await importRecords({ isPremium: true });
+
+    expect(screen.queryByText(/^Everything imported/)).not.toBeOnTheScreen();
+  });
+});
+
 test('a failed write changes nothing and returns to the preview', async () => {
   const { press, readStoredState } = await renderImport(VERSION_1_TEXT, {
     state,

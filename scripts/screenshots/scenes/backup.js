@@ -46,6 +46,12 @@ export const scenes = [
   createFileScene('summary', TEXT_WITH_UNKNOWN_PAINT, ({ press, t }) =>
     press(t('backup.merge.action')),
   ),
+  {
+    ...createFileScene('over-limit', BACKUP_TEXT, ({ press, t }) =>
+      press(t('backup.merge.action')),
+    ),
+    query: 'data=limit',
+  },
   createFileScene(
     'error',
     BACKUP_TEXT.replace(/"percent": ?75/, '"percent": 70'),

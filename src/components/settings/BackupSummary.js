@@ -5,6 +5,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
+import { FreeLimitNotice } from './FreeLimitNotice';
 import { RecordCountTable } from './RecordCountTable';
 import { SkippedRecordsBanner } from './SkippedRecordsBanner';
 
@@ -40,6 +41,7 @@ export function BackupSummary({ summary }) {
         heading={t('backup.didSkip')}
         skippedCounts={skippedCounts}
       />
+      <FreeLimitNotice recordCounts={newCounts} />
       <RecordCountTable
         columnLabels={[t('backup.before'), t('backup.now')]}
         columnCounts={[oldCounts, newCounts]}

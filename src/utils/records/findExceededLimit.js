@@ -1,6 +1,10 @@
 import { FREE_LIMITS } from './limits';
 
-const LIMITED_COLLECTIONS = ['ownedPaints', 'customColors', 'shoppingItems'];
+export const LIMITED_COLLECTIONS = [
+  'ownedPaints',
+  'customColors',
+  'shoppingItems',
+];
 
 /** @returns {string | null} The collection that would grow past its free limit. */
 export function findExceededLimit(state, nextState) {
