@@ -2,10 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 /** A released format. Every later version of the app must import this file, so never edit it. */
-export const VERSION_1_PATH = path.join(
-  __dirname,
-  '../fixtures/backup-v1.json',
-);
+const VERSION_1_PATH = path.join(__dirname, '../fixtures/backup-v1.json');
 export const VERSION_1_TEXT = readFileSync(VERSION_1_PATH, 'utf8');
 
 /** Returns the text of the version 1 fixture after editFile has mutated its parsed content. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { formatHex } from '../../src/utils/color/hex';
 
-export const byteArbitrary = fc.integer({ min: 0, max: 255 });
+const byteArbitrary = fc.integer({ min: 0, max: 255 });
 
 export const hexArbitrary = fc
   .tuple(byteArbitrary, byteArbitrary, byteArbitrary)

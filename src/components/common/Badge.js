@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { RADIUS, SPACING } from '../../utils/theme';
 import { AppText } from './AppText';
+import { TONE_TOKENS } from './colorTokens';
 import { Icon } from './Icon';
-import { TONE_TOKENS } from './toneTokens';
 
 export function Badge({ label, tone = 'neutral', icon }) {
   const { colors } = useTheme();

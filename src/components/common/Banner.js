@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../utils/theme';
 import { AppText } from './AppText';
+import { TONE_TOKENS } from './colorTokens';
 import { Icon } from './Icon';
-import { TONE_TOKENS } from './toneTokens';
+
 import { Touchable } from './Touchable';
 
 const TONE_ICONS = {

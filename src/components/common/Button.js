@@ -2,15 +2,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../utils/theme';
 import { AppText } from './AppText';
+import { BUTTON_TOKENS } from './colorTokens';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-
-const VARIANT_TOKENS = {
-  primary: { background: 'accent', foreground: 'onAccent' },
-  secondary: { background: 'fill', foreground: 'text' },
-  danger: { background: 'dangerFill', foreground: 'danger' },
-  plain: { foreground: 'text' },
-};
 
 export function Button({
   label,
@@ -23,7 +17,7 @@ export function Button({
   ...touchableProps
 }) {
   const { colors } = useTheme();
-  const { background, foreground } = VARIANT_TOKENS[variant];
+  const { background, foreground } = BUTTON_TOKENS[variant];
 
   return (
     <Touchable

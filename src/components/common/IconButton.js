@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { MIN_TOUCH_SIZE, RADIUS } from '../../utils/theme';
+import { BUTTON_TOKENS } from './colorTokens';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const VARIANT_TOKENS = {
-  primary: { background: 'accent', foreground: 'onAccent' },
-  secondary: { background: 'fill', foreground: 'text' },
+  ...BUTTON_TOKENS,
   plain: { foreground: 'textSecondary' },
 };
 

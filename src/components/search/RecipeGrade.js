@@ -4,9 +4,9 @@ import {
   describeDifference,
   gradeDeltaE,
 } from '../../utils/color/describeDifference';
-import { SPACING } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
+import { WrappingRow } from '../common/WrappingRow';
 
 /** Says in words how close a recipe is to its target, and how it differs. */
 export function RecipeGrade({ recipe, targetHex }) {
@@ -16,7 +16,10 @@ export function RecipeGrade({ recipe, targetHex }) {
   );
 
   return (
-    <View style={styles.row}>
+    <WrappingRow
+      minWidth={140}
+      trailing={<Badge label={t(`paint.solvent.${recipe.solvent}`)} />}
+    >
       <View accessible role="heading" style={styles.labels}>
         <AppText variant="heading">
           {t(`color.grade.${gradeDeltaE(recipe.deltaE)}`)}{' '}
@@ -33,17 +36,10 @@ export function RecipeGrade({ recipe, targetHex }) {
           </AppText>
         )}
       </View>
-      <Badge label={t(`paint.solvent.${recipe.solvent}`)} />
-    </View>
+    </WrappingRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.sm,
-  },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  labels: { flex: 1 },
 });
