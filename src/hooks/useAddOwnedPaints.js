@@ -15,7 +15,7 @@ export function useAddOwnedPaints() {
   const { pickPaints } = usePaintPicker();
   const { openPaywall } = usePaywall();
 
-  return async function pickAndAddPaints() {
+  return async function pickAndAddPaints(initialQuery) {
     const state = store.getState();
     const isAtLimit =
       !selectIsPremium(state) &&
@@ -25,6 +25,7 @@ export function useAddOwnedPaints() {
     }
     pickPaints({
       title: t('inventory.add'),
+      initialQuery,
       onConfirm: catalogIds =>
         commitChange(addOwnedPaints(catalogIds), {
           message: t('inventory.added', { count: catalogIds.length }),

@@ -15,7 +15,7 @@ export const SetPickerRequestContext = createContext(null);
  * `pickPaints({title, limitName, onConfirm})` closes when `await onConfirm(catalogIds)` is true,
  * and otherwise keeps the selection. `limitName` is 'ownedPaints' or 'shoppingItems'.
  * With `requiredCount` it asks for exactly that many paints, and no free limit applies.
- * It also takes `isMixableOnly` and `excludedIds`.
+ * It also takes `initialQuery`, `isMixableOnly` and `excludedIds`.
  */
 export function usePaintPicker() {
   const navigation = useNavigation();

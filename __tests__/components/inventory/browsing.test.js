@@ -96,3 +96,14 @@ test('a row opens Paint Detail', async () => {
   await press(/^C1 White/);
   expect(await screen.findByText('Bottles owned')).toBeOnTheScreen();
 });
+
+test('Pick from the catalog carries the query into the picker', async () => {
+  const { press, user } = await renderInventory({ C1: 1 });
+  await lookUp(user, '70950');
+
+  await press('Pick from the catalog');
+
+  expect(
+    await screen.findByRole('checkbox', { name: /^70.950 Black/ }),
+  ).toBeOnTheScreen();
+});

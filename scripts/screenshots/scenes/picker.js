@@ -34,6 +34,14 @@ export const scenes = [
   },
   { name: 'picker-multiple', query: 'data=sample', prepare: selectTwoPaints },
   {
+    name: 'picker-selected',
+    query: 'data=sample',
+    async prepare(app) {
+      await selectTwoPaints(app);
+      await app.press(app.t('filters.selected'), 'checkbox');
+    },
+  },
+  {
     name: 'picker-required-count',
     query: 'data=sample',
     async prepare({ page, press }) {

@@ -57,7 +57,7 @@ export function InventoryBrowser({ onAdd }) {
   // The lookup and filters could hide the paints that are about to be added.
   function addFromCatalog() {
     showAllPaints();
-    onAdd();
+    onAdd(queryText);
   }
 
   return (

@@ -15,6 +15,7 @@ export function InventoryScreen() {
   const navigation = useNavigation();
   const isEmpty = useSelector(state => selectOwnedPaints(state).length === 0);
   const pickAndAddPaints = useAddOwnedPaints();
+  const openPicker = () => pickAndAddPaints();
   const openScanner = () => navigation.navigate('Scanner');
 
   return (
@@ -32,13 +33,13 @@ export function InventoryScreen() {
             icon={Plus}
             label={t('inventory.add')}
             variant="primary"
-            onPress={pickAndAddPaints}
+            onPress={openPicker}
           />
         </>
       }
     >
       {isEmpty ? (
-        <EmptyInventory onScan={openScanner} onAdd={pickAndAddPaints} />
+        <EmptyInventory onScan={openScanner} onAdd={openPicker} />
       ) : (
         <InventoryBrowser onAdd={pickAndAddPaints} />
       )}

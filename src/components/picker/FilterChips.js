@@ -13,8 +13,8 @@ const SHEET_FILTER_NAMES = {
   colorFamilies: ['colorFamilies'],
 };
 
-/** One chip per filter. An inactive chip opens its part of the sheet; an active one clears it. */
-export function FilterChips({ filters, onChange, onOpenSheet }) {
+/** One chip per filter, after `children`. An inactive chip opens its part of the sheet; an active one clears it. */
+export function FilterChips({ filters, onChange, onOpenSheet, children }) {
   const { t } = useTranslation();
   const getValueLabel = useFilterLabels();
 
@@ -50,6 +50,7 @@ export function FilterChips({ filters, onChange, onOpenSheet }) {
 
   return (
     <ChipGroup isScrollable>
+      {children}
       {renderChip('makers')}
       {renderChip('ranges')}
       {renderChip('types')}

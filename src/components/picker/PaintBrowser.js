@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { usePickerQuery } from '../../hooks/usePickerQuery';
 import { usePickerResults } from '../../hooks/usePickerResults';
 import {
   countActiveFilters,
   EMPTY_FILTERS,
 } from '../../utils/catalog/paintFilters';
 import { SPACING } from '../../utils/theme';
+import { Chip } from '../common/Chip';
 import { SearchField } from '../common/SearchField';
 import { FilterButton } from './FilterButton';
 import { FilterChips } from './FilterChips';
@@ -28,15 +30,39 @@ export function PaintBrowser({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [query, setQuery] = useState('');
+  const { query, changeQuery, selectQueryText, inputProps } = usePickerQuery(
+    request.initialQuery,
+  );
+  // The Selected filter lists a snapshot, so that a paint deselected by mistake can be selected again.
+  const [reviewedIds, setReviewedIds] = useState(null);
   const [sheet, setSheet] = useState({ isOpen: false, filterNames: [] });
   const deferredQuery = useDeferredValue(query);
   const { eligiblePaints, results } = usePickerResults(
     request,
     deferredQuery,
     filters,
+    reviewedIds,
   );
-  const isFiltered = countActiveFilters(filters) > 0;
+  const isReviewing = reviewedIds !== null;
+  const isFiltered = isReviewing || countActiveFilters(filters) > 0;
+
+  const pressPaint = useCallback(
+    paint => {
+      onPressPaint(paint);
+      selectQueryText();
+    },
+    [onPressPaint, selectQueryText],
+  );
+
+  function toggleReview() {
+    changeQuery('');
+    setReviewedIds(isReviewing ? null : selection.selectedIds);
+  }
+
+  function clearFilters() {
+    setReviewedIds(null);
+    onChangeFilters(EMPTY_FILTERS);
+  }
 
   function openSheet(filterNames) {
     Keyboard.dismiss();
@@ -51,8 +77,8 @@ export function PaintBrowser({
     <View style={styles.browser}>
       <SearchField
         label={t('picker.searchLabel')}
-        value={query}
-        onChangeText={setQuery}
+        {...inputProps}
+        selectTextOnFocus={request.isMultiple}
         trailing={
           <FilterButton
             filters={filters}
@@ -64,18 +90,27 @@ export function PaintBrowser({
         filters={filters}
         onChange={onChangeFilters}
         onOpenSheet={openSheet}
-      />
+      >
+        {(isReviewing || selection?.selectedIds.size > 0) && (
+          <Chip
+            role="checkbox"
+            label={t('filters.selected')}
+            isSelected={isReviewing}
+            onPress={toggleReview}
+          />
+        )}
+      </FilterChips>
       {results.length === 0 ? (
         <NoMatchState
           isFiltered={isFiltered}
           isMixableOnly={request.isMixableOnly}
-          onClearFilters={() => onChangeFilters(EMPTY_FILTERS)}
+          onClearFilters={clearFilters}
           onCreatePaint={openPaintForm}
         />
       ) : (
         <PickerList
           paints={results}
-          viewKey={JSON.stringify([deferredQuery, filters])}
+          viewKey={JSON.stringify([deferredQuery, filters, isReviewing])}
           header={
             <ResultSummary
               request={request}
@@ -86,7 +121,7 @@ export function PaintBrowser({
           }
           selectedIds={selection?.selectedIds}
           excludedIds={request.excludedIds}
-          onPressPaint={onPressPaint}
+          onPressPaint={pressPaint}
           onCreatePaint={openPaintForm}
         />
       )}
