@@ -5,14 +5,12 @@ import { calculateMeanComponentDeltaE } from '../color/meanComponentDeltaE';
 import { convertLogRgbToSrgb, mixLogColors } from '../color/mixColors';
 import { countMissingPaints } from './paintGroups';
 
-const RECIPE_COUNT = 5;
-
 /**
- * A ranking holds every recipe found, best first. While it has fewer than five,
- * the search looks for recipes up to deltaELimit.
+ * A ranking holds every recipe found, best first. While it has fewer than
+ * resultCount, the search looks for recipes up to deltaELimit.
  */
-export function createRanking() {
-  return { entries: [], deltaELimit: Infinity };
+export function createRanking(resultCount) {
+  return { entries: [], resultCount, deltaELimit: Infinity };
 }
 
 /** Compares anything with deltaE, paintCount, missingCount and meanComponentDeltaE. */
@@ -62,24 +60,24 @@ export function addToRanking(ranking, mix) {
   ranking.entries = entries;
 }
 
-export function isRankingFull({ entries }) {
-  return entries.length >= RECIPE_COUNT;
+export function isRankingFull({ entries, resultCount }) {
+  return entries.length >= resultCount;
 }
 
 /** Returns the highest deltaE that can still be among the results. */
-export function getMaxDeltaE({ entries, deltaELimit }) {
-  return entries[RECIPE_COUNT - 1]?.deltaE ?? deltaELimit;
+export function getMaxDeltaE({ entries, resultCount, deltaELimit }) {
+  return entries[resultCount - 1]?.deltaE ?? deltaELimit;
 }
 
 /** Whether a recipe of this rank would be among the results. */
-export function canEnterRanking({ entries, deltaELimit }, rank) {
-  return entries.length < RECIPE_COUNT
+export function canEnterRanking({ entries, resultCount, deltaELimit }, rank) {
+  return entries.length < resultCount
     ? rank.deltaE <= deltaELimit
-    : compareRanks(rank, entries[RECIPE_COUNT - 1]) < 0;
+    : compareRanks(rank, entries[resultCount - 1]) < 0;
 }
 
-export function getTopEntries({ entries }) {
-  return entries.slice(0, RECIPE_COUNT);
+export function getTopEntries({ entries, resultCount }) {
+  return entries.slice(0, resultCount);
 }
 
 /** Returns the paints of each of the best recipeCount recipes that use `solvent`. */

@@ -9,6 +9,7 @@ import { searchRegions } from './passes/searchRegions';
 import { createRanking, getMaxDeltaE, getTopEntries } from './ranking';
 import { SEARCH_TIMEOUT_MS, shouldStop } from './searchControl';
 
+const RECIPE_COUNT = 5;
 // Beyond this deltaE, linear models can miss the best recipes.
 const MAX_LINEAR_DELTA_E = 8;
 // Groups this small may hold fewer than five recipes, so none may be missed.
@@ -29,7 +30,7 @@ function createSearch(request) {
   return {
     target: createTarget(request.targetHex),
     maxPaintCount: request.maxPaintCount,
-    ranking: createRanking(),
+    ranking: createRanking(RECIPE_COUNT),
     deadline: Date.now() + (request.timeoutMs ?? SEARCH_TIMEOUT_MS),
     isCancelled: request.isCancelled ?? (() => false),
     onProgress: request.onProgress ?? (() => {}),

@@ -3,7 +3,10 @@
 import { createSetKey, getPointPaints } from '../paintGroups';
 import { addToShortlist, createShortlist } from './shortlist';
 
-const MIN_EVALUATION_COUNT = 24;
+const EVALUATION_COUNT = 24;
+// Beyond this distance from its region's minimum, a model orders candidates poorly.
+const MAX_ACCURATE_DISTANCE = 3;
+const INACCURATE_EVALUATION_COUNT = 128;
 // Within this fraction of the rounding error, a mix usually displays as the target.
 const EXACT_MATCH_FRACTION = 0.3;
 // Makes meanDistance only a tie-break for distance.
@@ -20,13 +23,18 @@ const CORRECTION_FACTOR = 2;
  * are extended at the next level. Beyond squaredRadius, a mix can enter neither.
  */
 export function createBeams(
-  { model, points },
+  { model, points, deltaE },
   paintCount,
   parentCount,
   radius,
 ) {
+  const isInaccurate =
+    parentCount === 0 && radius > deltaE + MAX_ACCURATE_DISTANCE;
+  const evaluationCount = isInaccurate
+    ? INACCURATE_EVALUATION_COUNT
+    : EVALUATION_COUNT;
   return Array.from({ length: paintCount + 1 }, () => ({
-    nearest: createShortlist(Math.max(parentCount, MIN_EVALUATION_COUNT)),
+    nearest: createShortlist(Math.max(parentCount, evaluationCount)),
     compact: createShortlist(parentCount),
     exactRadius: EXACT_MATCH_FRACTION * model.maxRoundingError,
     minMeanDistance: points[0].distance,

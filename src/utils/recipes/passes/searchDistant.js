@@ -45,12 +45,12 @@ function createGreyTarget({ target, ranking }) {
 }
 
 function climbFromGreyRecipes(search, groups, greyTarget) {
-  const ranking = createRanking();
+  const ranking = createRanking(MAX_START_COUNT);
   searchRegions(
     { ...search, target: greyTarget, ranking, onProgress() {} },
     groups,
   );
-  climbFrom(search, ranking.entries.slice(0, MAX_START_COUNT));
+  climbFrom(search, getTopEntries(ranking));
 }
 
 /** Selects the paints of the best recipes so far, then those nearest the target. */
