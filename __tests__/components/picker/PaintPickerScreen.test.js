@@ -146,6 +146,21 @@ describe('multi-select', () => {
     ).toBeOnTheScreen();
   });
 
+  test('filters by a range without a maker', async () => {
+    const { press } = await openMultiplePicker();
+    await press('Range');
+
+    await press(/^Model Color$/, 'checkbox');
+    await press(/^Show \d+ paints$/);
+
+    expect(
+      screen.getAllByRole('checkbox', { name: /Model Color/ }),
+    ).not.toHaveLength(0);
+    expect(
+      screen.queryByRole('checkbox', { name: /^C1 White/ }),
+    ).not.toBeOnTheScreen();
+  });
+
   test('the Owned chip lists only owned paints, with their badge', async () => {
     const { press } = await openMultiplePicker({
       state: { ownedPaints: [createOwnedPaint(XF1)] },

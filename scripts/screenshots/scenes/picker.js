@@ -80,8 +80,7 @@ export const scenes = [
     async prepare(app) {
       await openMultiplePicker(app);
       await app.press(app.t('filters.name.ranges'));
-      await app.press('Tamiya', 'checkbox');
-      await app.press('Lacquer', 'checkbox');
+      await app.press('Mr. Color', 'checkbox');
     },
   },
   {

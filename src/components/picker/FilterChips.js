@@ -5,13 +5,8 @@ import { setFilterValues } from '../../utils/catalog/paintFilters';
 import { Chip } from '../common/Chip';
 import { ChipGroup } from '../common/ChipGroup';
 
-// A range is chosen within a maker, so its chip opens both.
-const SHEET_FILTER_NAMES = {
-  makers: ['makers'],
-  ranges: ['makers', 'ranges'],
-  types: ['types'],
-  colorFamilies: ['colorFamilies'],
-};
+// The other filters have a chip only while they are active.
+const PERMANENT_CHIP_NAMES = ['makers', 'ranges', 'types', 'colorFamilies'];
 
 /** One chip per filter, after `children`. An inactive chip opens its part of the sheet; an active one clears it. */
 export function FilterChips({ filters, onChange, onOpenSheet, children }) {
@@ -21,12 +16,11 @@ export function FilterChips({ filters, onChange, onOpenSheet, children }) {
   function renderChip(filterName) {
     const values = filters[filterName];
     if (values.length === 0) {
-      const filterNames = SHEET_FILTER_NAMES[filterName];
       return (
-        filterNames && (
+        PERMANENT_CHIP_NAMES.includes(filterName) && (
           <Chip
             label={t(`filters.name.${filterName}`)}
-            onPress={() => onOpenSheet(filterNames)}
+            onPress={() => onOpenSheet([filterName])}
           />
         )
       );

@@ -45,7 +45,11 @@ function FilterSections({ filterNames, paints, filters, onChange }) {
     );
     const sectionProps = { values, filters, onChange };
     return filterName === 'ranges' ? (
-      <RangeSections key={filterName} {...sectionProps} />
+      <RangeSections
+        key={filterName}
+        isOnlySection={filterNames.length === 1}
+        {...sectionProps}
+      />
     ) : (
       <FilterSection
         key={filterName}

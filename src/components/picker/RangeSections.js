@@ -6,11 +6,21 @@ import { AppText } from '../common/AppText';
 import { Section } from '../common/Section';
 import { FilterSection } from './FilterSection';
 
-/** Lists the ranges of each chosen maker. All makers together have too many to scan. */
-export function RangeSections({ values, filters, onChange }) {
-  const { t } = useTranslation();
+const listRangeMakers = rangeKeys =>
+  Array.from(new Set(rangeKeys.map(key => parseRangeKey(key).maker)));
 
-  if (filters.makers.length === 0) {
+/**
+ * Lists ranges by maker, for the chosen makers. With no maker chosen, every maker is listed only
+ * if `isOnlySection`, because so many ranges would push the other sections out of view.
+ */
+export function RangeSections({ values, filters, isOnlySection, onChange }) {
+  const { t } = useTranslation();
+  const makers =
+    filters.makers.length > 0
+      ? filters.makers
+      : listRangeMakers(isOnlySection ? values : filters.ranges);
+
+  if (makers.length === 0) {
     return (
       <Section title={t('filters.name.ranges')}>
         <AppText variant="label" color="textSecondary" style={styles.hint}>
@@ -19,7 +29,7 @@ export function RangeSections({ values, filters, onChange }) {
       </Section>
     );
   }
-  return filters.makers.map(maker => (
+  return makers.map(maker => (
     <FilterSection
       key={maker}
       title={t('filters.rangesOfMaker', { maker })}
