@@ -11,6 +11,7 @@ export const SetPickerRequestContext = createContext(null);
  * `pickPaint({title, isMixableOnly, isColorRequired, excludedIds, barcode, onPick})` closes on
  * a tap and calls `onPick(paint)`. `barcode` is an unrecognized code; a paint that the user
  * creates for it is added and linked by the form, without a call to `onPick`.
+ * `isCreationHidden` removes the button that opens that form.
  *
  * `pickPaints({title, limitName, onConfirm})` closes when `await onConfirm(catalogIds)` is true,
  * and otherwise keeps the selection. `limitName` is 'ownedPaints' or 'shoppingItems'.

@@ -67,6 +67,38 @@ test('creates an owned paint from the query that found nothing', async () => {
   ).toBeOnTheScreen();
 });
 
+describe('the color of a similar paint', () => {
+  test('fills the color field', async () => {
+    const { press, services } = await openNewPaintForm();
+
+    await press('Use a similar paint’s color');
+    await press(/^C2 Black/);
+
+    expect(screen.getByLabelText('Color')).toHaveDisplayValue(
+      services.catalog.getPaint(PAINT_IDS.C2).hex,
+    );
+  });
+
+  test('leaves the first picker with its selection and its request', async () => {
+    const { press, readStoredState } = await renderApp({ tab: 'My Paints' });
+    await press('Add paints');
+    await press(/^C1 White/, 'checkbox');
+    fillField('Code or name', 'Xyzzy');
+    await press('Create a paint outside the catalog');
+    await press('Use a similar paint’s color');
+    await press(/^C2 Black/);
+    await press('Add to My Paints');
+
+    await press('Add 1 paint');
+
+    const { userPaints, ownedPaints } = await readStoredState();
+    expect(ownedPaints).toMatchObject([
+      { catalogId: userPaints[0].id },
+      { catalogId: PAINT_IDS.C1 },
+    ]);
+  });
+});
+
 test('shows inline errors and saves nothing for invalid input', async () => {
   const { press, readStoredState } = await openNewPaintForm();
 

@@ -12,6 +12,7 @@ async function openCatalogPaint(app, query) {
 
 async function openNewPaintForm(app) {
   await searchPicker(app, 'ALC-101');
+  await app.waitForText(app.t('picker.noMatchTitle'));
   await app.press(app.t('picker.createPaint'));
 }
 
@@ -73,6 +74,15 @@ export const scenes = [
       await openNewPaintForm(app);
       await app.fill(app.t('userPaint.color'), '12GG00');
       await app.press(app.t('userPaint.create'));
+    },
+  },
+  {
+    name: 'user-paint-similar',
+    query: 'data=sample',
+    async prepare(app) {
+      await openNewPaintForm(app);
+      await app.press(app.t('userPaint.copyColor'));
+      await app.page.getByRole('button', { name: /^C3 / }).first().click();
     },
   },
   {

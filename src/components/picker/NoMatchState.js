@@ -28,12 +28,14 @@ export function NoMatchState({
         {isFiltered && (
           <Button label={t('filters.clear')} onPress={onClearFilters} />
         )}
-        <Button
-          label={t('picker.createPaint')}
+        {onCreatePaint && (
+          <Button
+            label={t('picker.createPaint')}
 
-          variant={isFiltered ? 'secondary' : 'primary'}
-          onPress={onCreatePaint}
-        />
+            variant={isFiltered ? 'secondary' : 'primary'}
+            onPress={onCreatePaint}
+          />
+        )}
       </EmptyState>
     </ScrollView>
   );

@@ -105,7 +105,7 @@ export function PaintBrowser({
           isFiltered={isFiltered}
           isMixableOnly={request.isMixableOnly}
           onClearFilters={clearFilters}
-          onCreatePaint={openPaintForm}
+          onCreatePaint={request.isCreationHidden ? undefined : openPaintForm}
         />
       ) : (
         <PickerList
@@ -122,7 +122,7 @@ export function PaintBrowser({
           selectedIds={selection?.selectedIds}
           excludedIds={request.excludedIds}
           onPressPaint={pressPaint}
-          onCreatePaint={openPaintForm}
+          onCreatePaint={request.isCreationHidden ? undefined : openPaintForm}
         />
       )}
       <PaintFilterSheet

@@ -5,13 +5,13 @@ import {
 } from '../../hooks/usePaintPicker';
 import { EMPTY_FILTERS } from '../../utils/catalog/paintFilters';
 
-/** Holds the request of the open picker, and the filters of bulk entry between openings. */
+/** Holds the request for the next picker, and the filters of bulk entry between openings. */
 export function PaintPickerProvider({ children }) {
-  const [request, setRequest] = useState(null);
+  const [latestRequest, setRequest] = useState(null);
   const [keptFilters, setKeptFilters] = useState(EMPTY_FILTERS);
   const contextValue = useMemo(
-    () => ({ request, keptFilters, setKeptFilters }),
-    [request, keptFilters],
+    () => ({ latestRequest, keptFilters, setKeptFilters }),
+    [latestRequest, keptFilters],
   );
 
   return (

@@ -6,8 +6,10 @@ import { SinglePaintPicker } from './SinglePaintPicker';
 
 /** Serves the request that usePaintPicker made. */
 export function PaintPickerScreen() {
-  const { request, keptFilters, setKeptFilters } =
+  const { latestRequest, keptFilters, setKeptFilters } =
     useContext(PickerRequestContext);
+  // A screen above this one can open a second picker, which replaces latestRequest.
+  const [request] = useState(latestRequest);
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const Picker = request.isMultiple ? MultiplePaintPicker : SinglePaintPicker;
 

@@ -36,13 +36,15 @@ export function PickerList({
 
       ListHeaderComponent={header}
       ListFooterComponent={
-        <Button
-          label={t('picker.createPaint')}
-          icon={Plus}
-          variant="plain"
-          onPress={onCreatePaint}
-          style={styles.createButton}
-        />
+        onCreatePaint && (
+          <Button
+            label={t('picker.createPaint')}
+            icon={Plus}
+            variant="plain"
+            onPress={onCreatePaint}
+            style={styles.createButton}
+          />
+        )
       }
       renderItem={({ item: paint, index }) => (
         <PickerRow
