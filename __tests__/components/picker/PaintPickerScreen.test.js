@@ -161,6 +161,17 @@ describe('multi-select', () => {
     ).not.toBeOnTheScreen();
   });
 
+  test("lists the rest of a maker's ranges on request", async () => {
+    const { press, user } = await openMultiplePicker();
+    await press('Range');
+    const [moreChip] = await screen.findAllByLabelText(/^\d+ more$/);
+    expect(screen.queryByLabelText('Mr. Surfacer')).not.toBeOnTheScreen();
+
+    await user.press(moreChip);
+
+    expect(screen.getByLabelText('Mr. Surfacer')).toBeOnTheScreen();
+  });
+
   test('the Owned chip lists only owned paints, with their badge', async () => {
     const { press } = await openMultiplePicker({
       state: { ownedPaints: [createOwnedPaint(XF1)] },

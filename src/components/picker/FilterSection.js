@@ -1,3 +1,6 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useFilterLabels } from '../../hooks/useFilterLabels';
 import { toggleFilterValue } from '../../utils/catalog/paintFilters';
 import { Chip } from '../common/Chip';
@@ -6,23 +9,36 @@ import { Section } from '../common/Section';
 import { Swatch } from '../common/Swatch';
 import { COLOR_FAMILY_HEXES } from '../lists/chartColors';
 
-/** One checkbox chip for each of `values` in the list `filters[filterName]`. */
+/**
+ * One checkbox chip for each of `values` in the list `filters[filterName]`.
+ * Unselected values after the first `collapsedCount` appear on request.
+ */
 export function FilterSection({
   title,
   filterName,
   values,
   filters,
+  collapsedCount = Infinity,
   onChange,
 }) {
+  const { t } = useTranslation();
   const getValueLabel = useFilterLabels();
+  const [isExpanded, setIsExpanded] = useState(false);
   if (values.length === 0) {
     return null;
   }
+  const visibleValues = values.filter(
+    (value, index) =>
+      isExpanded ||
+      index < collapsedCount ||
+      filters[filterName].includes(value),
+  );
+  const extra = values.length - visibleValues.length;
 
   return (
     <Section title={title}>
       <ChipGroup role="group" aria-label={title}>
-        {values.map(value => (
+        {visibleValues.map(value => (
           <Chip
             key={value}
             role="checkbox"
@@ -38,6 +54,13 @@ export function FilterSection({
             }
           />
         ))}
+        {extra > 0 && (
+          <Chip
+            label={t('filters.showMore', { extra })}
+            trailingIcon={ChevronDown}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
       </ChipGroup>
     </Section>
   );

@@ -6,6 +6,9 @@ import { AppText } from '../common/AppText';
 import { Section } from '../common/Section';
 import { FilterSection } from './FilterSection';
 
+// One maker's ranges would otherwise fill the sheet.
+const COLLAPSED_RANGE_COUNT = 4;
+
 const listRangeMakers = rangeKeys =>
   Array.from(new Set(rangeKeys.map(key => parseRangeKey(key).maker)));
 
@@ -15,10 +18,10 @@ const listRangeMakers = rangeKeys =>
  */
 export function RangeSections({ values, filters, isOnlySection, onChange }) {
   const { t } = useTranslation();
-  const makers =
-    filters.makers.length > 0
-      ? filters.makers
-      : listRangeMakers(isOnlySection ? values : filters.ranges);
+  const hasChosenMaker = filters.makers.length > 0;
+  const makers = hasChosenMaker
+    ? filters.makers
+    : listRangeMakers(isOnlySection ? values : filters.ranges);
 
   if (makers.length === 0) {
     return (
@@ -36,6 +39,7 @@ export function RangeSections({ values, filters, isOnlySection, onChange }) {
       filterName="ranges"
       values={values.filter(key => parseRangeKey(key).maker === maker)}
       filters={filters}
+      collapsedCount={hasChosenMaker ? undefined : COLLAPSED_RANGE_COUNT}
       onChange={onChange}
     />
   ));
