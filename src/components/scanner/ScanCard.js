@@ -27,7 +27,9 @@ export function ScanCard({
         </AppText>
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>
-            <AppText variant="bodyStrong">{action.label}</AppText>
+            <AppText variant="bodyStrong" style={styles.actionLabel}>
+              {action.label}
+            </AppText>
           </Touchable>
         )}
       </View>
@@ -54,4 +56,5 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
   },
+  actionLabel: { textDecorationLine: 'underline' },
 });
