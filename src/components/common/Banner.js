@@ -8,7 +8,6 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../utils/theme';
 import { AppText } from './AppText';
 import { TONE_TOKENS } from './colorTokens';
 import { Icon } from './Icon';
-
 import { Touchable } from './Touchable';
 
 const TONE_ICONS = {
