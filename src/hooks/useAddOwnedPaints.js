@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { addOwnedPaints, selectOwnedPaints } from '../redux/ownedPaintsSlice';
 import { selectIsPremium } from '../redux/purchaseSlice';
-import { FREE_LIMITS } from '../utils/records/limits';
+import { exceedsFreeLimit } from '../utils/records/limits';
 import { useCommitChange } from './useCommitChange';
 import { usePaintPicker } from './usePaintPicker';
 import { usePaywall } from './usePaywall';
@@ -17,9 +17,11 @@ export function useAddOwnedPaints() {
 
   return async function pickAndAddPaints(initialQuery) {
     const state = store.getState();
-    const isAtLimit =
-      !selectIsPremium(state) &&
-      selectOwnedPaints(state).length >= FREE_LIMITS.ownedPaints;
+    const isAtLimit = exceedsFreeLimit(
+      'ownedPaints',
+      selectOwnedPaints(state).length + 1,
+      selectIsPremium(state),
+    );
     if (isAtLimit && !(await openPaywall('ownedPaints'))) {
       return;
     }

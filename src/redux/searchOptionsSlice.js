@@ -7,7 +7,7 @@ import {
   requireArrayOf,
   requireOneOf,
 } from '../utils/records/fieldRules';
-import { FREE_LIMITS } from '../utils/records/limits';
+import { exceedsFreeLimit, FREE_LIMITS } from '../utils/records/limits';
 import { findInvalidField } from '../utils/records/validateRecords';
 import {
   DEFAULT_POOL_OPTIONS,
@@ -52,9 +52,13 @@ export const selectSearchOptions = state => state.searchOptions;
 /** The chosen paint count, capped for a free user. */
 export function selectMaxPaintCount(state) {
   const { maxPaintCount } = state.searchOptions;
-  return selectIsPremium(state)
-    ? maxPaintCount
-    : Math.min(maxPaintCount, FREE_LIMITS.recipePaintCount);
+  return exceedsFreeLimit(
+    'recipePaintCount',
+    maxPaintCount,
+    selectIsPremium(state),
+  )
+    ? FREE_LIMITS.recipePaintCount
+    : maxPaintCount;
 }
 
 const SEARCH_OPTION_FIELDS = {

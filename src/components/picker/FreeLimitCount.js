@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectIsPremium } from '../../redux/purchaseSlice';
 import { selectListedRecords } from '../../redux/selectListedRecords';
-import { FREE_LIMITS } from '../../utils/records/limits';
+import { exceedsFreeLimit, FREE_LIMITS } from '../../utils/records/limits';
 import { AppText } from '../common/AppText';
 
 /** Shows a free user how many distinct paints they would have after adding selectedIds. */
@@ -18,7 +18,8 @@ export function FreeLimitCount({ limitName, selectedIds }) {
   const total =
     selectedIds.size +
     records.filter(({ catalogId }) => !selectedIds.has(catalogId)).length;
-  const isOverLimit = total > Math.max(limit, records.length);
+  const isOverLimit =
+    total > records.length && exceedsFreeLimit(limitName, total, isPremium);
 
   return (
     <AppText

@@ -8,7 +8,7 @@ import {
   RECIPE_PAINT_COUNTS,
   selectMaxPaintCount,
 } from '../../redux/searchOptionsSlice';
-import { FREE_LIMITS } from '../../utils/records/limits';
+import { exceedsFreeLimit } from '../../utils/records/limits';
 import { SPACING } from '../../utils/theme';
 import { ListRow } from '../common/ListRow';
 import { SegmentedControl } from '../common/SegmentedControl';
@@ -18,7 +18,8 @@ export function PaintCountRow({ onChange }) {
   const { openPaywall } = usePaywall();
   const isPremium = useSelector(selectIsPremium);
   const maxPaintCount = useSelector(selectMaxPaintCount);
-  const isLocked = count => !isPremium && count > FREE_LIMITS.recipePaintCount;
+  const isLocked = count =>
+    exceedsFreeLimit('recipePaintCount', count, isPremium);
 
   async function selectCount(count) {
     if (!isLocked(count) || (await openPaywall('recipePaintCount'))) {

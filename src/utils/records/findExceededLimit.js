@@ -1,4 +1,4 @@
-import { FREE_LIMITS } from './limits';
+import { exceedsFreeLimit } from './limits';
 
 export const LIMITED_COLLECTIONS = [
   'ownedPaints',
@@ -8,12 +8,10 @@ export const LIMITED_COLLECTIONS = [
 
 /** @returns {string | null} The collection that would grow past its free limit. */
 export function findExceededLimit(state, nextState) {
-  if (state.purchase.premium) {
-    return null;
-  }
   const limitName = LIMITED_COLLECTIONS.find(
     name =>
-      nextState[name].length > Math.max(FREE_LIMITS[name], state[name].length),
+      nextState[name].length > state[name].length &&
+      exceedsFreeLimit(name, nextState[name].length, state.purchase.premium),
   );
   return limitName ?? null;
 }

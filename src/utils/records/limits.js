@@ -3,7 +3,14 @@ export const FREE_LIMITS = {
   customColors: 5,
   shoppingItems: 10,
   recipePaintCount: 3,
+  // The number of breakdowns.
+  statistics: 1,
 };
+
+/** The one check of every free limit: whether `count` is more than this user may have. */
+export function exceedsFreeLimit(limitName, count, isPremium) {
+  return !isPremium && count > FREE_LIMITS[limitName];
+}
 
 export const MAX_QUANTITY = 999;
 export const MAX_NAME_LENGTH = 40;

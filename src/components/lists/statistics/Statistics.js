@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { useStatistics } from '../../../hooks/useStatistics';
 import { selectIsPremium } from '../../../redux/purchaseSlice';
+import { exceedsFreeLimit } from '../../../utils/records/limits';
 import { SegmentScrollView } from '../SegmentScrollView';
 import { Breakdown } from './Breakdown';
 import { LockedBreakdowns } from './LockedBreakdowns';
@@ -9,10 +10,15 @@ import { Totals } from './Totals';
 
 function Breakdowns({ breakdowns }) {
   const isPremium = useSelector(selectIsPremium);
+  const isUnlocked = !exceedsFreeLimit(
+    'statistics',
+    Object.keys(breakdowns).length,
+    isPremium,
+  );
 
   return (
     <>
-      {isPremium && (
+      {isUnlocked && (
         <Breakdown
           dimension="colorFamily"
           counts={breakdowns.colorFamily}
@@ -24,7 +30,7 @@ function Breakdowns({ breakdowns }) {
         counts={breakdowns.maker}
         initialChartType="bar"
       />
-      {isPremium ? (
+      {isUnlocked ? (
         <Breakdown
           dimension="category"
           counts={breakdowns.category}
