@@ -79,13 +79,13 @@ test('a typed percent is measured in drops and saved as a custom color', async (
   await waitForText('24 drops');
   await press('Close');
   await press('Save as custom color');
-  await fill('Name', 'Interior green');
+  await fill('Name', 'Cockpit sage');
   await press('Save');
   await openTab('lists');
   await getControl('Custom colors', 'radio').click();
 
-  expect(await page.getByText('Interior green').textContent()).toBe(
-    'Interior green',
+  expect(await page.getByText('Cockpit sage').textContent()).toBe(
+    'Cockpit sage',
   );
 });
 

@@ -19,7 +19,6 @@ export function createBrowserFileService({ failures = new Set() } = {}) {
 
   return {
     shareFile: downloadFile,
-    deleteSharedFiles: async () => {},
     shareText: text => downloadFile({ fileName: 'tintbench.txt', text }),
     async pickTextFile({ maxByteCount }) {
       const file = await chooseBrowserFile();

@@ -20,9 +20,6 @@ export function createMemoryFileService({ failures = new Set() } = {}) {
     sharedTexts: [],
     fileToPick: null,
     shareFile: file => shareInto(files.sharedFiles, file),
-    async deleteSharedFiles() {
-      files.sharedFiles.length = 0;
-    },
     shareText: text => shareInto(files.sharedTexts, text),
     async pickTextFile({ maxByteCount }) {
       if (failures.has('fileReadFailed')) {

@@ -25,10 +25,6 @@ function deleteFromCache(path) {
   return unlink(path).catch(() => {});
 }
 
-function deleteSharedFiles() {
-  return deleteFromCache(getShareDirectory());
-}
-
 async function openShareSheet(options) {
   const { success } = await Share.open({ ...options, failOnCancel: false });
   return { status: success ? 'shared' : 'cancelled' };
@@ -66,11 +62,11 @@ async function copyToCache(uri) {
 export function createFileService() {
   return {
     /**
-     * Resolves to {status: 'shared' | 'cancelled'}. The file stays until the next call or
-     * deleteSharedFiles, because an Android app can read it after the share sheet closes.
+     * Resolves to {status: 'shared' | 'cancelled'}. The file stays until the next call,
+     * because an Android app can read it after the share sheet closes.
      */
     async shareFile({ fileName, text }) {
-      await deleteSharedFiles();
+      await deleteFromCache(getShareDirectory());
       await mkdir(getShareDirectory());
       const path = `${getShareDirectory()}/${fileName}`;
       await writeFile(path, text, 'utf8');
@@ -79,8 +75,6 @@ export function createFileService() {
         type: 'application/json',
       });
     },
-
-    deleteSharedFiles,
 
     /** Resolves to {status: 'shared' | 'cancelled'}. */
     shareText(text) {

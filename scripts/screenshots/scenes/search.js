@@ -95,6 +95,11 @@ export const scenes = [
         .scrollIntoViewIfNeeded();
     },
   },
+  {
+    name: 'results-owned-match',
+    query: 'data=sample',
+    prepare: app => searchColor(app, '#92B4AC'),
+  },
   { name: 'results-empty', query: 'data=empty', prepare: searchOwnedPaints },
   {
     name: 'results-searching',

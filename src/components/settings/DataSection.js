@@ -7,7 +7,6 @@ import { ActivityIndicator } from 'react-native';
 import { useBackupExport } from '../../hooks/useBackupExport';
 import { useCommitChange } from '../../hooks/useCommitChange';
 import { useDialog } from '../../hooks/useDialog';
-import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import { deleteAllData } from '../../redux/sharedActions';
 import { Card } from '../common/Card';
@@ -18,7 +17,6 @@ export function DataSection() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { files } = useServices();
   const { confirm } = useDialog();
   const commitChange = useCommitChange();
   const { isExporting, startExport } = useBackupExport();
@@ -34,7 +32,6 @@ export function DataSection() {
       await commitChange(deleteAllData(), {
         message: t('settings.allDeleted'),
         canUndo: true,
-        onSaved: () => files.deleteSharedFiles(),
       });
     }
   }
