@@ -36,3 +36,20 @@ test('buying the checked items updates the statistics', async () => {
     await page.getByLabel(/^\d+ bottles$/).getAttribute('aria-label'),
   ).toBe('30 bottles');
 });
+
+// setUpBrowser fails the test if the list throws on a late layout event.
+test('the shopping list survives a double tap on Mark bought', async () => {
+  const { page, openTab, getControl, waitForText } =
+    await openApp('data=sample');
+  await openTab('lists');
+  await page
+    .getByRole('button', { name: /C6 Green/, expanded: false })
+    .last()
+    .click();
+
+  // The second tap opens the next row while the list shrinks.
+  await getControl('Mark bought').dblclick();
+  await waitForText('1 paint moved to My Paints');
+
+  expect(await page.getByText('3 of 10 items').count()).toBe(1);
+});

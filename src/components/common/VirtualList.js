@@ -1,50 +1,44 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-} from 'react';
+import { createContext, useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN, SPACING } from '../../utils/theme';
 
 // By default FlashList follows a visible row to its new index, which hides new rows above it.
 const CONTENT_POSITION_OPTIONS = { disabled: true };
 
-const RowCountRefContext = createContext(null);
+const ListRefContext = createContext(null);
 
 /** FlashList throws when a cell's layout event arrives after the list has shrunk below its index. */
 function Cell({ index, onLayout, ...viewProps }) {
-  const rowCountRef = useContext(RowCountRefContext);
+  const listRef = useContext(ListRefContext);
   return (
     <View
       {...viewProps}
-      onLayout={event => index < rowCountRef.current && onLayout(event)}
+      onLayout={event => listRef.current?.getLayout(index) && onLayout(event)}
     />
   );
 }
 
-/** A FlashList that fills a screen's body. It scrolls to the top whenever `viewKey` changes. */
-export function VirtualList({ data, viewKey, ...listProps }) {
+/**
+ * A FlashList that fills a screen's body. It scrolls to the top whenever `viewKey` changes.
+ * Do not change `data` in a transition: FlashList updates its layouts during render, so an
+ * interrupted render leaves them out of step with the mounted rows.
+ */
+export function VirtualList({ viewKey, ...listProps }) {
   const listRef = useRef(null);
-  const rowCountRef = useRef(data.length);
 
   useScrollToTop(listRef);
-  useLayoutEffect(() => {
-    rowCountRef.current = data.length;
-  }, [data]);
+
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [viewKey]);
 
   return (
-    <RowCountRefContext value={rowCountRef}>
+    <ListRefContext value={listRef}>
       <View style={styles.list}>
         <FlashList
           ref={listRef}
-          data={data}
           CellRendererComponent={Cell}
           maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
           keyboardDismissMode="on-drag"
@@ -53,7 +47,7 @@ export function VirtualList({ data, viewKey, ...listProps }) {
           {...listProps}
         />
       </View>
-    </RowCountRefContext>
+    </ListRefContext>
   );
 }
 

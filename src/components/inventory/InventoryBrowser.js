@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -32,7 +32,7 @@ export function InventoryBrowser({ onAdd }) {
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
 
-  const query = useDeferredValue(queryText.trim());
+  const query = queryText.trim();
   const viewKey = JSON.stringify([query, filters, layout, sortKey]);
   const { columnCount, tileSize } = calculateGridLayout(width, fontScale);
   const { items, paints, matchCount } = useInventoryItems({

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { usePickerQuery } from '../../hooks/usePickerQuery';
@@ -36,10 +36,10 @@ export function PaintBrowser({
   // The Selected filter lists a snapshot, so that a paint deselected by mistake can be selected again.
   const [reviewedIds, setReviewedIds] = useState(null);
   const [sheet, setSheet] = useState({ isOpen: false, filterNames: [] });
-  const deferredQuery = useDeferredValue(query);
+
   const { eligiblePaints, results } = usePickerResults(
     request,
-    deferredQuery,
+    query,
     filters,
     reviewedIds,
   );
@@ -110,13 +110,13 @@ export function PaintBrowser({
       ) : (
         <PickerList
           paints={results}
-          viewKey={JSON.stringify([deferredQuery, filters, isReviewing])}
+          viewKey={JSON.stringify([query, filters, isReviewing])}
           header={
             <ResultSummary
               request={request}
               results={results}
               selection={selection}
-              isNarrowed={isFiltered || deferredQuery.trim() !== ''}
+              isNarrowed={isFiltered || query.trim() !== ''}
             />
           }
           selectedIds={selection?.selectedIds}
