@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { usePaintLabels } from '../../hooks/usePaintLabels';
 import { AppText } from './AppText';
 
+// The no-break space keeps the dot from wrapping onto a line of its own.
+const SEPARATOR = '\u00A0· ';
+
 /**
  * A paint's code and name above its brand and solvent. The second line starts with
  * `status` (`{label, color}`), which defaults to "Owned" when `isOwned`.
@@ -29,7 +32,7 @@ export function PaintLabel({ paint, subtitle, isOwned = false, status }) {
             <AppText variant="captionStrong" color={prefix.color}>
               {prefix.label}
             </AppText>
-            {' · '}
+            {SEPARATOR}
           </AppText>
         )}
         {parts.map((part, index) => (
@@ -39,7 +42,7 @@ export function PaintLabel({ paint, subtitle, isOwned = false, status }) {
             color="textSecondary"
             style={styles.part}
           >
-            {index < parts.length - 1 ? `${part} · ` : part}
+            {index < parts.length - 1 ? part + SEPARATOR : part}
           </AppText>
         ))}
       </View>
