@@ -28,8 +28,20 @@ test('a backup can be exported after a crash', async () => {
   const { press, services } = await renderCrashedApp();
 
   await press('Export backup');
+  await screen.findByText('Backup exported');
 
   expect(
     JSON.parse(services.files.sharedFiles[0].text).ownedPaints,
   ).toHaveLength(1);
+});
+
+test('a failed export after a crash is reported', async () => {
+  const { press, failures } = await renderCrashedApp();
+  failures.add('shareFailed');
+
+  await press('Export backup');
+
+  expect(
+    await screen.findByRole('button', { name: 'Retry' }),
+  ).toBeOnTheScreen();
 });

@@ -2,8 +2,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
-import { exportBackup } from '../../redux/backupThunks';
+import { useBackupExport } from '../../hooks/useBackupExport';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
@@ -11,7 +10,7 @@ import { Screen } from '../common/Screen';
 /** The error boundary's fallback. Restart remounts every screen on the same store. */
 export function CrashScreen({ resetErrorBoundary }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const { isExporting, startExport } = useBackupExport();
 
   return (
     <Screen>
@@ -29,7 +28,8 @@ export function CrashScreen({ resetErrorBoundary }) {
           label={t('crash.exportBackup')}
           icon={Upload}
           variant="secondary"
-          onPress={() => dispatch(exportBackup())}
+          isBusy={isExporting}
+          onPress={startExport}
         />
       </EmptyState>
     </Screen>
