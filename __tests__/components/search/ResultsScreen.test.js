@@ -187,3 +187,14 @@ test('an owned bottle that is already close is shown first', async () => {
     await screen.findByRole('heading', { name: 'You own a close match' }),
   ).toBeOnTheScreen();
 });
+
+test('an owned close match is shown even when five other bottles are closer', async () => {
+  await renderResults({
+    ownedIds: [XF2],
+    options: { colorText: 'F6F6F6', isOwnedOnly: false },
+  });
+
+  expect(
+    await screen.findByRole('heading', { name: 'You own a close match' }),
+  ).toBeOnTheScreen();
+});

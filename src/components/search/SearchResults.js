@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { useBottleMatches } from '../../hooks/useBottleMatches';
-import { selectOwnedPaintIds } from '../../redux/ownedPaintsSlice';
 import { gradeDeltaE } from '../../utils/color/describeDifference';
 import { PaintMatchList } from '../common/PaintMatchList';
 import { Section } from '../common/Section';
@@ -25,26 +23,22 @@ function MatchSection({ title, matches }) {
 export function SearchResults(props) {
   const { target, poolOptions, search } = props;
   const { t } = useTranslation();
-  const ownedPaintIds = useSelector(selectOwnedPaintIds);
-  const { closestMatches, standardMatches } = useBottleMatches(
+
+  const { closestMatches, ownedMatches, standardMatches } = useBottleMatches(
     target,
     search.pool,
     poolOptions,
   );
-  const ownedSubstitute = closestMatches.find(
-    ({ paint, deltaE }) =>
-      ownedPaintIds.has(paint.id) &&
-      SUBSTITUTE_GRADES.includes(gradeDeltaE(deltaE)),
+  const ownedSubstitutes = ownedMatches.filter(({ deltaE }) =>
+    SUBSTITUTE_GRADES.includes(gradeDeltaE(deltaE)),
   );
 
   return (
     <>
-      {ownedSubstitute && (
-        <MatchSection
-          title={t('results.ownedSubstitute')}
-          matches={[ownedSubstitute]}
-        />
-      )}
+      <MatchSection
+        title={t('results.ownedSubstitute')}
+        matches={ownedSubstitutes}
+      />
       {search.recipes.length > 0 ? (
         <RecipeList {...props} />
       ) : (
