@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { countCharacters } from '../utils/input/countCharacters';
-import { MAX_NOTE_LENGTH } from '../utils/records/limits';
+import { exceedsNoteLimit } from '../utils/records/exceedsNoteLimit';
 import { useAppStateChange } from './useAppStateChange';
 
 /** Holds the unsaved text of a note, and saves it before it could be lost. */
@@ -10,9 +9,7 @@ export function useNoteDraft(savedNote, onSave) {
   const text = draft ?? savedNote;
 
   function changeText(nextText) {
-    // A note merged from a backup can exceed the limit. It can be shortened but not extended.
-    const maxLength = Math.max(MAX_NOTE_LENGTH, countCharacters(text));
-    const isRefused = countCharacters(nextText) > maxLength;
+    const isRefused = exceedsNoteLimit(text, nextText);
     setIsOverLimit(isRefused);
     if (!isRefused) {
       setDraft(nextText);
