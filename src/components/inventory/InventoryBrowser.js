@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useInventoryItems } from '../../hooks/useInventoryItems';
 import {
@@ -44,11 +44,6 @@ export function InventoryBrowser({ onAdd }) {
     refreshKey: `${layout}/${sortKey}/${isFocused}`,
   });
 
-  function openFilterSheet() {
-    Keyboard.dismiss();
-    setIsFilterSheetOpen(true);
-  }
-
   function showAllPaints() {
     setQueryText('');
     setFilters(EMPTY_FILTERS);
@@ -69,7 +64,12 @@ export function InventoryBrowser({ onAdd }) {
         label={t('picker.searchLabel')}
         value={queryText}
         onChangeText={setQueryText}
-        trailing={<FilterButton filters={filters} onPress={openFilterSheet} />}
+        trailing={
+          <FilterButton
+            filters={filters}
+            onPress={() => setIsFilterSheetOpen(true)}
+          />
+        }
       />
       <InventoryToolbar
         layout={layout}

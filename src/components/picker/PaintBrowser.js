@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePickerQuery } from '../../hooks/usePickerQuery';
 import { usePickerResults } from '../../hooks/usePickerResults';
 import {
@@ -65,7 +65,6 @@ export function PaintBrowser({
   }
 
   function openSheet(filterNames) {
-    Keyboard.dismiss();
     setSheet({ isOpen: true, filterNames });
   }
 
